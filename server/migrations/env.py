@@ -1,0 +1,8 @@
+from alembic import context
+
+from chalkline.core.database import Base, db
+
+with db.engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()

@@ -1,0 +1,53 @@
+"""The marking rules, in exact arithmetic. Every score in the product comes from mark_answer."""
+
+from collections.abc import Sequence
+from decimal import Decimal
+from enum import StrEnum
+from fractions import Fraction
+from typing import NamedTuple
+
+from chalkline.questions.models import QuestionType
+from chalkline.questions.numbers import DEFAULT_TOLERANCE
+from chalkline.questions.schemas import QuestionContentResponse
+
+# The scale of attempts.score. Different totals differ by far more, so ties stay exact.
+STORED_PRECISION = Decimal("1e-10")
+
+
+class Outcome(StrEnum):
+    CORRECT = "correct"
+    PARTIAL = "partial"
+    WRONG = "wrong"
+    SKIPPED = "skipped"
+
+
+class Mark(NamedTuple):
+    outcome: Outcome
+    score: Fraction
+
+
+def is_within_tolerance(question: QuestionContentResponse, value: str) -> bool:
+    tolerance = DEFAULT_TOLERANCE if question.tolerance is None else question.tolerance
+    return any(
+        abs(Fraction(value) - Fraction(key)) <= Fraction(tolerance) for key in question.correct
+    )
+
+
+def mark_answer(question: QuestionContentResponse, values: Sequence[str]) -> Mark:
+    if not values:
+        return Mark(Outcome.SKIPPED, Fraction(0))
+    if question.type is QuestionType.NUMERIC:
+        if is_within_tolerance(question, values[0]):
+            return Mark(Outcome.CORRECT, Fraction(question.marks))
+    else:
+        selected_ids, correct_ids = set(values), set(question.correct)
+        if selected_ids == correct_ids:
+            return Mark(Outcome.CORRECT, Fraction(question.marks))
+        if question.partial and selected_ids < correct_ids:
+            share = Fraction(len(selected_ids), len(correct_ids))
+            return Mark(Outcome.PARTIAL, Fraction(question.marks) * share)
+    return Mark(Outcome.WRONG, -Fraction(question.negative))
+
+
+def convert_to_decimal(score: Fraction | int) -> Decimal:
+    return (Decimal(score.numerator) / score.denominator).quantize(STORED_PRECISION)

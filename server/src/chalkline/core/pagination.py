@@ -1,0 +1,85 @@
+"""Keyset pagination: the cursor holds the sort key of the last row of the previous page."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Callable, Sequence
+from typing import Any, Generic, TypeVar
+
+from pydantic import Field, TypeAdapter
+from pydantic_core import from_json, to_json
+from sqlalchemy import Label, Select, SQLColumnExpression, func, literal, select, tuple_
+
+from chalkline.core.database import db
+from chalkline.core.errors import InvalidInputError
+from chalkline.core.schemas import RequestModel, ResponseModel
+
+ItemT = TypeVar("ItemT")
+NewItemT = TypeVar("NewItemT")
+
+
+class PageQuery(RequestModel):
+    cursor: str | None = Field(default=None, max_length=2000)
+    limit: int = Field(default=50, ge=1, le=200)
+
+
+class Page(ResponseModel, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None
+    total_count: int
+
+    def replace_items(self, items: list[NewItemT]) -> "Page[NewItemT]":
+        return Page(items=items, next_cursor=self.next_cursor, total_count=self.total_count)
+
+
+def decode_cursor(cursor: str, value_types: Sequence[type]) -> list[Any]:
+    try:
+        values = from_json(urlsafe_b64decode(cursor))
+        return [
+            TypeAdapter(value_type).validate_python(value)
+            for value_type, value in zip(value_types, values, strict=True)
+        ]
+    except (TypeError, ValueError) as error:
+        raise InvalidInputError(
+            "invalid_cursor", "cursor is not a nextCursor of this list", field="cursor"
+        ) from error
+
+
+def fetch_page(
+    statement: Select[*tuple[Any, ...]],
+    query: PageQuery,
+    *,
+    order_by: Sequence[SQLColumnExpression[Any]],
+    serialize: Callable[..., ItemT],
+    descending: bool = False,
+) -> Page[ItemT]:
+    """Return one page of `statement`.
+
+    The `order_by` columns must be non-null and unique together, so end them with an id.
+    `serialize` receives each row's selected columns as positional arguments.
+    """
+    total_count = db.session.execute(
+        select(func.count()).select_from(statement.subquery())
+    ).scalar_one()
+
+    keys: list[Label[Any]] = [column.label(f"sort_key_{index}") for index, column in enumerate(order_by)]
+    if query.cursor:
+        values = decode_cursor(query.cursor, [key.type.python_type for key in keys])
+        boundary = tuple_(
+            *(literal(value, key.type) for value, key in zip(values, keys, strict=True))
+        )
+        sort_key = tuple_(*order_by)
+        statement = statement.where(sort_key < boundary if descending else sort_key > boundary)
+
+    rows = db.session.execute(
+        statement.add_columns(*keys)
+        .order_by(*(key.desc() if descending else key for key in keys))
+        .limit(query.limit + 1)
+    ).all()
+    page_rows = rows[: query.limit]
+    next_cursor = None
+    if len(rows) > query.limit:
+        next_cursor = urlsafe_b64encode(to_json(page_rows[-1][-len(keys) :])).decode()
+    return Page(
+        items=[serialize(*row[: -len(keys)]) for row in page_rows],
+        next_cursor=next_cursor,
+        total_count=total_count,
+    )

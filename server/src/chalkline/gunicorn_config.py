@@ -1,0 +1,31 @@
+"""Start the API with `gunicorn -c python:chalkline.gunicorn_config`."""
+
+import gc
+import os
+import resource
+
+wsgi_app = "chalkline.wsgi:app"
+bind = "127.0.0.1:8000"
+workers = int(os.environ.get("WEB_CONCURRENCY") or min(os.cpu_count() or 1, 6))
+worker_class = "gevent"
+# Each connected phone holds one connection.
+worker_connections = 10_000
+backlog = 4096
+keepalive = 30
+# Sockets never end by themselves, so this bounds a shutdown. Requests finish well within it.
+graceful_timeout = 10
+# Preloading imports psycopg before gevent patches the process, and a query then blocks the worker.
+preload_app = False
+
+
+def on_starting(_arbiter: object) -> None:
+    soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
+    required_limit = min(hard_limit, 2 * worker_connections)
+    resource.setrlimit(resource.RLIMIT_NOFILE, (max(soft_limit, required_limit), hard_limit))
+
+
+def post_worker_init(_worker: object) -> None:
+    # Thousands of long-lived connections make full collections slow, so run them less often.
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(20_000, 20, 100)

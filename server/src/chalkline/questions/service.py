@@ -1,0 +1,124 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, or_, select
+
+from chalkline.core.access import Actor
+from chalkline.core.database import apply_changes, db, load_record
+from chalkline.core.errors import InvalidInputError
+from chalkline.core.pagination import Page, fetch_page
+from chalkline.images.service import authorize_image_urls
+from chalkline.institutes.models import Subject
+from chalkline.questions.models import Question
+from chalkline.questions.option_flags import is_summary_option, requires_option_order
+from chalkline.questions.schemas import (
+    MAX_SELECTION_SIZE,
+    OptionFlags,
+    OptionFlagsRequest,
+    QuestionCreate,
+    QuestionFilter,
+    QuestionIds,
+    QuestionQuery,
+    QuestionResponse,
+    QuestionUpdate,
+    TopicQuery,
+    TopicResponse,
+)
+from chalkline.questions.signals import question_deleted
+from chalkline.questions.validation import build_question_content
+
+
+def build_conditions(actor: Actor, filters: QuestionFilter) -> list[ColumnElement[bool]]:
+    conditions = [Question.institute_id == actor.institute_id]
+    if filters.subject_id:
+        conditions.append(Question.subject_id == filters.subject_id)
+    if filters.topic:
+        conditions.append(Question.topic == filters.topic)
+    if filters.type:
+        conditions.append(Question.type == filters.type)
+    if filters.search:
+        conditions.append(
+            or_(
+                Question.text.icontains(filters.search, autoescape=True),
+                Question.topic.icontains(filters.search, autoescape=True),
+            )
+        )
+    return conditions
+
+
+def list_questions(actor: Actor, query: QuestionQuery) -> Page[QuestionResponse]:
+    return fetch_page(
+        select(Question).where(*build_conditions(actor, query)),
+        query,
+        order_by=[Question.created_at, Question.id],
+        descending=True,
+        serialize=QuestionResponse.model_validate,
+    )
+
+
+def list_question_ids(actor: Actor, filters: QuestionFilter) -> QuestionIds:
+    ids = db.session.scalars(
+        select(Question.id)
+        .where(*build_conditions(actor, filters))
+        .order_by(Question.created_at, Question.id)
+        .limit(MAX_SELECTION_SIZE + 1)
+    ).all()
+    if len(ids) > MAX_SELECTION_SIZE:
+        raise InvalidInputError(
+            "too_many_questions", f"The filters match more than {MAX_SELECTION_SIZE} questions"
+        )
+    return QuestionIds(ids=ids)
+
+
+def list_topics(actor: Actor, query: TopicQuery) -> Page[TopicResponse]:
+    conditions = build_conditions(actor, QuestionFilter(subject_id=query.subject_id))
+    return fetch_page(
+        select(Question.topic, func.count())
+        .where(*conditions, Question.topic != "")
+        .group_by(Question.topic),
+        query,
+        order_by=[Question.topic],
+        serialize=lambda name, count: TopicResponse(name=name, question_count=count),
+    )
+
+
+def load_question(actor: Actor, question_id: UUID) -> Question:
+    return load_record(Question, actor, question_id)
+
+
+def create_question(actor: Actor, body: QuestionCreate) -> Question:
+    question = Question(
+        institute_id=actor.institute_id, created_by=actor.member_id, source=body.source
+    )
+    return save_question(actor, question, body)
+
+
+def update_question(actor: Actor, question_id: UUID, body: QuestionUpdate) -> Question:
+    question = load_record(Question, actor, question_id, for_update=True)
+    stored = QuestionCreate.model_validate(question, from_attributes=True)
+    if "options" in body.model_fields_set and not stored.keeps_option_order:
+        stored.keeps_option_order = None
+    return save_question(actor, question, stored.model_copy(update=body.get_changes()))
+
+
+def save_question(actor: Actor, question: Question, body: QuestionCreate) -> Question:
+    load_record(Subject, actor, body.subject_id)
+    image_urls = [body.image_url, *(option.image_url for option in body.options)]
+    authorize_image_urls(actor, image_urls, field="imageUrl")
+    apply_changes(question, build_question_content(body))
+    db.session.add(question)
+    db.session.commit()
+    return question
+
+
+def delete_question(actor: Actor, question_id: UUID) -> None:
+    question = load_question(actor, question_id)
+    question_deleted.send(question)
+    db.session.delete(question)
+    db.session.commit()
+
+
+def detect_option_flags(body: OptionFlagsRequest) -> OptionFlags:
+    return OptionFlags(
+        keeps_option_order=requires_option_order(body.option_texts, has_image=body.has_image),
+        keeps_position=[is_summary_option(text) for text in body.option_texts],
+    )

@@ -1,0 +1,37 @@
+"""The application under test, on a database of its own for each pytest worker."""
+
+import os
+import time
+from dataclasses import replace
+
+from socketio import Manager
+
+from chalkline.core.database import db
+from dev.app import create_dev_app, create_dev_services
+from dev.settings import load_dev_settings
+
+settings = load_dev_settings(f"_test_{os.environ.get('PYTEST_XDIST_WORKER', 'main')}")
+# Flask-SocketIO's test client needs the in-process manager.
+services = replace(create_dev_services(settings), socket_manager=Manager())
+app = create_dev_app(settings, services)
+outbox = app.extensions["outbox"]
+
+
+def run_in_app(function, *args, **kwargs):
+    """Call `function` as a Celery worker would: in an application context of its own."""
+    with app.app_context():
+        return function(*args, **kwargs)
+
+
+def fetch_rows(statement):
+    with app.app_context():
+        return db.session.execute(statement).all()
+
+
+def wait_until(get_value, timeout_seconds=5):
+    """Return the first truthy result of `get_value`."""
+    for _ in range(timeout_seconds * 200):
+        if value := get_value():
+            return value
+        time.sleep(0.005)
+    raise TimeoutError(f"Condition not met: timeout_seconds={timeout_seconds}")
