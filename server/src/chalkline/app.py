@@ -15,6 +15,7 @@ from socketio import Manager
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from chalkline.auth.guard import authorize_request
+from chalkline.auth.sockets import configure_sockets
 from chalkline.config import Settings
 from chalkline.core.database import configure_database, db
 from chalkline.core.error_responses import create_error_response
@@ -44,7 +45,6 @@ ROUTE_MODULES = (
 HANDLER_MODULES = (
     "attempts.events",
     "attempts.tasks",
-    "auth.sockets",
     "auth.tasks",
     "results.tasks",
 )
@@ -106,6 +106,7 @@ def create_app(
         max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
         cors_allowed_origins=socket_origins,
     )
+    configure_sockets(app)
     if proxy_count := settings.trusted_proxy_count:
         app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
     return app

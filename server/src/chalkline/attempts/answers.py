@@ -12,6 +12,7 @@ from sqlalchemy import RowMapping, select, text
 from chalkline.attempts.models import Answer, Attempt
 from chalkline.attempts.schemas import AnswerInput, SaveResult
 from chalkline.attempts.timing import GRACE_PERIOD
+from chalkline.auth.tokens import TokenClaims
 from chalkline.core.access import Actor
 from chalkline.core.clock import get_current_time
 from chalkline.core.database import db, execute_autocommit
@@ -25,7 +26,12 @@ from chalkline.questions.numbers import parse_number
 SAVE_ANSWERS = text("""
     WITH attempt AS (
         SELECT id, status, deadline, readmit_count
-        FROM attempts WHERE id = :attempt_id FOR SHARE
+        FROM attempts
+        WHERE id = :attempt_id AND member_id = (
+            SELECT members.id FROM auth_sessions JOIN members USING (auth_user_id)
+            WHERE auth_sessions.id = :session_id AND role = 'student' AND members.status = 'active'
+        )
+        FOR SHARE
     ), incoming AS (
         SELECT answer.*,
                attempt.status = 'in_progress' AND attempt.deadline >= :earliest_deadline
@@ -100,9 +106,12 @@ def validate_answer(paper: Paper, answer: AnswerInput) -> None:
 
 
 def build_save_parameters(
-    actor: Actor, attempt_id: UUID, answers: Sequence[AnswerInput], arrival_time: datetime
+    caller: Actor | TokenClaims,
+    attempt_id: UUID,
+    answers: Sequence[AnswerInput],
+    arrival_time: datetime,
 ) -> dict[str, Any]:
-    paper = load_paper(*load_paper_key(attempt_id, actor.member_id))
+    paper = load_paper(*load_paper_key(attempt_id, caller.member_id))
     # ON CONFLICT cannot update a row twice, so only each question's latest answer is kept.
     latest_answers: dict[UUID, AnswerInput] = {}
     for answer in sorted(answers, key=lambda answer: answer.sequence):
@@ -111,9 +120,17 @@ def build_save_parameters(
         latest_answers[answer.question_id] = answer
     return {
         "attempt_id": attempt_id,
+        "session_id": caller.session_id,
         "earliest_deadline": arrival_time - GRACE_PERIOD,
         "answers": to_json(list(latest_answers.values()), by_alias=False).decode(),
     }
+
+
+def get_saved_row(rows: Sequence[RowMapping], attempt_id: UUID) -> RowMapping:
+    """SAVE_ANSWERS returns no row when the session has ended."""
+    if not rows:
+        raise NotFoundError("Attempt", attempt_id)
+    return rows[0]
 
 
 def find_rejected_sequences(saved: RowMapping, answers: Sequence[AnswerInput]) -> list[int]:
@@ -129,10 +146,12 @@ def find_rejected_sequences(saved: RowMapping, answers: Sequence[AnswerInput]) -
     ]
 
 
-def save_answers(actor: Actor, attempt_id: UUID, answers: Sequence[AnswerInput]) -> SaveResult:
+def save_answers(
+    caller: Actor | TokenClaims, attempt_id: UUID, answers: Sequence[AnswerInput]
+) -> SaveResult:
     """Save and commit `answers`. Each replaces a stored answer only if its sequence is higher."""
-    parameters = build_save_parameters(actor, attempt_id, answers, get_current_time())
-    [saved] = execute_autocommit(SAVE_ANSWERS, parameters)
+    parameters = build_save_parameters(caller, attempt_id, answers, get_current_time())
+    saved = get_saved_row(execute_autocommit(SAVE_ANSWERS, parameters), attempt_id)
     return SaveResult(
         **saved,
         server_time=get_current_time(),
@@ -147,14 +166,14 @@ def save_answers_in_transaction(
     if not answers:
         return []
     parameters = build_save_parameters(actor, attempt_id, answers, arrival_time)
-    saved = db.session.execute(SAVE_ANSWERS, parameters).mappings().one()
+    saved = get_saved_row(db.session.execute(SAVE_ANSWERS, parameters).mappings().all(), attempt_id)
     return find_rejected_sequences(saved, answers)
 
 
 def save_time_spent(attempt: Attempt, time_spent_ms: Mapping[UUID, int]) -> None:
-    question_ids = time_spent_ms.keys() & attempt.order
-    if question_ids:
-        times = to_json({question_id: time_spent_ms[question_id] for question_id in question_ids})
+    questions_by_id = load_paper(attempt.exam_id, attempt.exam.paper_version).questions_by_id
+    times = {key: time_ms for key, time_ms in time_spent_ms.items() if key in questions_by_id}
+    if times:
         db.session.execute(
-            SAVE_TIME_SPENT, {"attempt_id": attempt.id, "time_spent_ms": times.decode()}
+            SAVE_TIME_SPENT, {"attempt_id": attempt.id, "time_spent_ms": to_json(times).decode()}
         )

@@ -1,9 +1,10 @@
 from chalkline.attempts.answers import save_answers
 from chalkline.attempts.schemas import AnswerSaveEvent, SaveResult
-from chalkline.auth.sockets import handle_event
-from chalkline.core.access import STUDENTS, Actor
+from chalkline.auth.sockets import handle_self_authorizing_event
+from chalkline.auth.tokens import TokenClaims
+from chalkline.core.access import STUDENTS
 
 
-@handle_event("answer:save", roles=STUDENTS)
-def save_answer(actor: Actor, payload: AnswerSaveEvent) -> SaveResult:
-    return save_answers(actor, payload.attempt_id, [payload])
+@handle_self_authorizing_event("answer:save", roles=STUDENTS)
+def save_answer(claims: TokenClaims, payload: AnswerSaveEvent) -> SaveResult:
+    return save_answers(claims, payload.attempt_id, [payload])

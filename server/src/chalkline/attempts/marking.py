@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from decimal import Decimal
 from enum import StrEnum
 from fractions import Fraction
+from functools import lru_cache
 from typing import NamedTuple
 
 from chalkline.questions.models import QuestionType
@@ -12,6 +13,9 @@ from chalkline.questions.schemas import QuestionContentResponse
 
 # The scale of attempts.score. Different totals differ by far more, so ties stay exact.
 STORED_PRECISION = Decimal("1e-10")
+
+# Constructing a Fraction is slow, and an exam repeats the same few numbers.
+convert_to_fraction = lru_cache(maxsize=4096)(Fraction)
 
 
 class Outcome(StrEnum):
@@ -28,25 +32,26 @@ class Mark(NamedTuple):
 
 def is_within_tolerance(question: QuestionContentResponse, value: str) -> bool:
     tolerance = DEFAULT_TOLERANCE if question.tolerance is None else question.tolerance
-    return any(
-        abs(Fraction(value) - Fraction(key)) <= Fraction(tolerance) for key in question.correct
+    errors = (
+        abs(convert_to_fraction(value) - convert_to_fraction(key)) for key in question.correct
     )
+    return min(errors) <= convert_to_fraction(tolerance)
 
 
 def mark_answer(question: QuestionContentResponse, values: Sequence[str]) -> Mark:
     if not values:
-        return Mark(Outcome.SKIPPED, Fraction(0))
+        return Mark(Outcome.SKIPPED, convert_to_fraction(0))
     if question.type is QuestionType.NUMERIC:
         if is_within_tolerance(question, values[0]):
-            return Mark(Outcome.CORRECT, Fraction(question.marks))
+            return Mark(Outcome.CORRECT, convert_to_fraction(question.marks))
     else:
         selected_ids, correct_ids = set(values), set(question.correct)
         if selected_ids == correct_ids:
-            return Mark(Outcome.CORRECT, Fraction(question.marks))
+            return Mark(Outcome.CORRECT, convert_to_fraction(question.marks))
         if question.partial and selected_ids < correct_ids:
             share = Fraction(len(selected_ids), len(correct_ids))
-            return Mark(Outcome.PARTIAL, Fraction(question.marks) * share)
-    return Mark(Outcome.WRONG, -Fraction(question.negative))
+            return Mark(Outcome.PARTIAL, convert_to_fraction(question.marks) * share)
+    return Mark(Outcome.WRONG, -convert_to_fraction(question.negative))
 
 
 def convert_to_decimal(score: Fraction | int) -> Decimal:

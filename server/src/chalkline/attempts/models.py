@@ -51,7 +51,7 @@ class Attempt(InstituteRecord):
     # 1 for the student's first attempt at the exam.
     number: Mapped[int]
     seed: Mapped[int] = mapped_column(BigInteger)
-    order: Mapped[list[UUID]] = mapped_column("question_order", ARRAY(Uuid))
+    order: Mapped[list[UUID]] = mapped_column("question_order", ARRAY(Uuid), deferred=True)
     status: Mapped[AttemptStatus] = mapped_column(default=AttemptStatus.IN_PROGRESS)
     started_at: Mapped[datetime]
     deadline: Mapped[datetime]

@@ -61,10 +61,15 @@ def decode_token(token: str) -> TokenClaims:
     return TokenClaims(UUID(claims["sid"]), UUID(claims["sub"]), claims["exp"])
 
 
-def authorize_claims(claims: TokenClaims, roles: Roles) -> Actor:
-    """Return the actor of a session that is still valid and whose member has one of `roles`."""
+def validate_expiry(claims: TokenClaims) -> None:
+    """A socket outlives its handshake, so its token's expiry is checked on each event."""
     if claims.expiry_timestamp <= get_current_time().timestamp():
         raise UnauthorizedError("invalid_token", "Bearer token has expired")
+
+
+def authorize_claims(claims: TokenClaims, roles: Roles) -> Actor:
+    """Return the actor of a session that is still valid and whose member has one of `roles`."""
+    validate_expiry(claims)
     rows = execute_autocommit(SELECT_ACTOR, {"session_id": claims.session_id})
     if not rows:
         raise create_session_error(claims)

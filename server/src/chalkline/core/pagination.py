@@ -60,7 +60,9 @@ def fetch_page(
         select(func.count()).select_from(statement.subquery())
     ).scalar_one()
 
-    keys: list[Label[Any]] = [column.label(f"sort_key_{index}") for index, column in enumerate(order_by)]
+    keys: list[Label[Any]] = [
+        column.label(f"sort_key_{index}") for index, column in enumerate(order_by)
+    ]
     if query.cursor:
         values = decode_cursor(query.cursor, [key.type.python_type for key in keys])
         boundary = tuple_(
