@@ -1,0 +1,23 @@
+import { AppError } from '../../services/errors';
+import { commonMessages } from './common';
+import { examMessages } from './exams';
+import { memberMessages } from './members';
+
+const MESSAGES_BY_CODE: Record<string, string> = {
+  ...commonMessages,
+  ...examMessages,
+  ...memberMessages,
+};
+
+export function getCodeMessage(code: string): string {
+  return MESSAGES_BY_CODE[code] ?? commonMessages.internal_error;
+}
+
+/** The text that the user sees for `error`. Technical messages are never shown. */
+export function getErrorMessage(error: unknown): string {
+  return getCodeMessage(error instanceof AppError ? error.code : 'internal_error');
+}
+
+export function getFieldErrorMessage(code: string): string {
+  return MESSAGES_BY_CODE[code] ?? 'Check this value.';
+}

@@ -1,0 +1,33 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { colors } from '../../theme';
+
+const SIZE = 104;
+const RING = { cx: SIZE / 2, cy: SIZE / 2, r: 46, strokeWidth: 10, fill: 'none' };
+const CIRCUMFERENCE = 2 * Math.PI * RING.r;
+
+/** A ring for dark backgrounds, filled to `ratio` (0 to 1), around its children. */
+export function ProgressRing({ ratio, children }: PropsWithChildren<{ ratio: number }>) {
+  return (
+    <View style={styles.frame}>
+      <Svg width={SIZE} height={SIZE} style={styles.ring}>
+        <Circle {...RING} stroke={colors.onDarkFill} />
+        {ratio > 0 && (
+          <Circle
+            {...RING}
+            stroke={colors.accent}
+            strokeLinecap="round"
+            strokeDasharray={[ratio * CIRCUMFERENCE, CIRCUMFERENCE]}
+          />
+        )}
+      </Svg>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+});

@@ -1,0 +1,221 @@
+import type { Schemas } from '../../api/types';
+import type { ServerClock } from '../../services/ServerClock';
+import { Store } from '../../utils/Store';
+import type { AttemptStorage } from './AttemptStorage';
+import type { AttemptTransport } from './attemptTransport';
+import {
+  addTimeSpent,
+  applyAcknowledgement,
+  listAnswers,
+  mergeServerAttempt,
+  recordAnswer,
+  type AnswerChange,
+  type Paper,
+  type Progress,
+} from './progress';
+import { RetryLoop } from './RetryLoop';
+
+export interface AttemptDependencies {
+  clock: ServerClock;
+  storage: AttemptStorage;
+  transport: AttemptTransport;
+}
+
+export type AttemptPhase = 'answering' | 'submitting' | 'locked' | 'graded';
+
+export interface AttemptState {
+  progress: Progress;
+  /** The error of the last request, until one succeeds. */
+  sendError?: unknown;
+  /** True when the last write to the phone's storage failed. */
+  hasStorageError?: boolean;
+}
+
+/**
+ * One attempt on this phone. A change is written to storage, then sent, and stays pending until
+ * the server acknowledges it.
+ */
+export class AttemptSession {
+  readonly id: string;
+  readonly store: Store<AttemptState>;
+  private readonly sendLoop = new RetryLoop(
+    () => this.hasWorkToSend(),
+    () => this.sendNextRequest(),
+  );
+  /** True when the server may have changed the status or deadline without this phone knowing. */
+  private isStale = false;
+  private isPaperStored = false;
+  private lastWrite: Promise<void> = Promise.resolve();
+  private deadlineTimer?: ReturnType<typeof setTimeout>;
+  private viewStartedAt?: number;
+
+  constructor(
+    readonly paper: Paper,
+    progress: Progress,
+    private readonly dependencies: AttemptDependencies,
+  ) {
+    this.id = paper.id;
+    this.store = new Store<AttemptState>({ progress });
+  }
+
+  get progress(): Progress {
+    return this.store.getState().progress;
+  }
+
+  get phase(): AttemptPhase {
+    const { status, isSubmitRequested } = this.progress;
+    if (status !== 'in_progress') {
+      return status === 'locked' ? 'locked' : 'graded';
+    }
+    return isSubmitRequested || this.remainingMs <= 0 ? 'submitting' : 'answering';
+  }
+
+  private get remainingMs(): number {
+    return Date.parse(this.progress.deadline) - this.dependencies.clock.getNow();
+  }
+
+  changeAnswer(questionId: string, change: AnswerChange): void {
+    if (this.phase === 'answering') {
+      this.commitProgress(
+        recordAnswer(this.collectViewTime(), questionId, change, this.getNextSequence()),
+      );
+    }
+  }
+
+  /** Shows the question at `questionIndex` and starts timing it. */
+  openQuestion(questionIndex: number): void {
+    const question = this.paper.questions[questionIndex];
+    if (!question) {
+      throw new RangeError(`No such question: questionIndex=${questionIndex}`);
+    }
+    const progress = { ...this.collectViewTime(), questionIndex };
+    this.viewStartedAt = this.dependencies.clock.getNow();
+    this.commitProgress(addTimeSpent(progress, question.id, 0));
+  }
+
+  /** Stops timing the current question, for when the player is not on screen. */
+  closeQuestion(): void {
+    this.commitProgress(this.collectViewTime());
+    this.viewStartedAt = undefined;
+  }
+
+  requestSubmit(): void {
+    this.commitProgress({ ...this.collectViewTime(), isSubmitRequested: true });
+  }
+
+  /** Fetches the server's state and time, and sends whatever is pending. */
+  synchronizeState(): void {
+    this.isStale = true;
+    this.commitProgress(this.collectViewTime());
+  }
+
+  /** Resolves once the result is on the phone's storage. */
+  mergeAttempt(attempt: Schemas['AttemptResponse']): Promise<void> {
+    this.dependencies.clock.setServerTime(attempt.serverTime);
+    this.commitProgress(mergeServerAttempt(this.progress, attempt));
+    return this.lastWrite;
+  }
+
+  stopSending(): void {
+    this.sendLoop.stop();
+    clearTimeout(this.deadlineTimer);
+  }
+
+  /** True when the attempt is graded and the server holds every answer. */
+  isSettled(): boolean {
+    const answers = Object.values(this.progress.answers);
+    return this.phase === 'graded' && answers.every(answer => answer.delivery === 'saved');
+  }
+
+  /** Milliseconds since the start, so that sequences also order changes made on two phones. */
+  private getNextSequence(): number {
+    const elapsedMs = this.dependencies.clock.getNow() - Date.parse(this.paper.startedAt);
+    return Math.max(this.progress.lastSequence + 1, Math.round(elapsedMs));
+  }
+
+  /** Returns the progress with the time on the current question added, and restarts that timer. */
+  private collectViewTime(): Progress {
+    const question = this.paper.questions[this.progress.questionIndex];
+    if (this.viewStartedAt === undefined || !question) {
+      return this.progress;
+    }
+    const now = this.dependencies.clock.getNow();
+    const durationMs = Math.min(now, Date.parse(this.progress.deadline)) - this.viewStartedAt;
+    this.viewStartedAt = now;
+    return addTimeSpent(this.progress, question.id, durationMs);
+  }
+
+  private updateState(change: Partial<AttemptState>): void {
+    this.store.setState({ ...this.store.getState(), ...change });
+  }
+
+  private commitProgress(progress: Progress): void {
+    // After a new sign-in, another AttemptSession owns this attempt's storage.
+    if (this.sendLoop.isStopped) {
+      return;
+    }
+    this.updateState({ progress });
+    // A full disk must not stop answers from reaching the server.
+    this.lastWrite = this.writeToStorage().then(
+      () => this.updateState({ hasStorageError: false }),
+      () => this.updateState({ hasStorageError: true }),
+    );
+    clearTimeout(this.deadlineTimer);
+    if (this.phase === 'answering') {
+      // A teacher may have added time, so the deadline is checked before the automatic submit.
+      this.deadlineTimer = setTimeout(() => this.synchronizeState(), this.remainingMs);
+    }
+    this.sendLoop.run();
+  }
+
+  private async writeToStorage(): Promise<void> {
+    const { storage } = this.dependencies;
+    if (this.isSettled()) {
+      this.isPaperStored = false;
+      await storage.deleteAttempt(this.id);
+      return;
+    }
+    await Promise.all([
+      this.isPaperStored || storage.writePaper(this.paper),
+      storage.writeProgress(this.id, this.progress),
+    ]);
+    this.isPaperStored = !this.isSettled();
+  }
+
+  private hasWorkToSend(): boolean {
+    return (
+      this.isStale ||
+      this.phase === 'submitting' ||
+      listAnswers(this.progress, 'pending').length > 0
+    );
+  }
+
+  private async sendNextRequest(): Promise<void> {
+    const { clock, transport } = this.dependencies;
+    const { timeSpentMs } = this.progress;
+    const pendingAnswers = listAnswers(this.progress, 'pending');
+    const answers = pendingAnswers.map(({ questionId, values, sequence, markedForReview }) => ({
+      questionId,
+      values,
+      sequence,
+      markedForReview,
+      timeSpentMs: timeSpentMs[questionId],
+    }));
+    const shouldSubmit = this.phase === 'submitting' && !this.isStale;
+    this.isStale = false;
+
+    await this.lastWrite;
+    try {
+      const result = await (shouldSubmit
+        ? transport.submitAttempt(this.id, { answers, timeSpentMs })
+        : transport.saveAnswers(this.id, answers));
+      clock.setServerTime(result.serverTime);
+      this.updateState({ sendError: undefined });
+      this.commitProgress(applyAcknowledgement(this.progress, pendingAnswers, result));
+    } catch (error) {
+      this.isStale = true;
+      this.updateState({ sendError: error });
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,40 @@
+import { calculateRetryDelay } from '../../utils/backoff';
+
+/** Runs `step` until `hasWork` is false: one call at a time, with backoff after a failure. */
+export class RetryLoop {
+  isStopped = false;
+  private isRunning = false;
+  private failureCount = 0;
+  private retryTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(
+    private readonly hasWork: () => boolean,
+    private readonly step: () => Promise<void>,
+  ) {}
+
+  /** Runs now, even if a retry is scheduled. Does nothing while a step is in flight. */
+  async run(): Promise<void> {
+    if (this.isRunning) {
+      return;
+    }
+    clearTimeout(this.retryTimer);
+    this.isRunning = true;
+    try {
+      while (!this.isStopped && this.hasWork()) {
+        await this.step();
+        this.failureCount = 0;
+      }
+    } catch {
+      if (!this.isStopped) {
+        this.retryTimer = setTimeout(() => this.run(), calculateRetryDelay(this.failureCount++));
+      }
+    } finally {
+      this.isRunning = false;
+    }
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    clearTimeout(this.retryTimer);
+  }
+}

@@ -1,0 +1,24 @@
+import type { ComponentType } from 'react';
+import type { AppStateMonitor } from './appState';
+import type { BootClock } from './bootClock';
+import type { DateTimePickerProps } from './dateTimePicker';
+import type { FileAccess } from './files';
+import type { ImageCache } from './imageCache';
+import type { ImagePicker } from './imagePicker';
+import type { NetworkMonitor } from './network';
+import type { KeyValueStorage, SecureStorage } from './storage';
+
+/** The device capabilities. Each entry point passes its own implementations to App. */
+export interface PlatformAdapters {
+  appState: AppStateMonitor;
+  bootClock: BootClock;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  files: FileAccess;
+  hideSplashScreen(): Promise<void>;
+  imageCache: ImageCache;
+  imagePicker: ImagePicker;
+  network: NetworkMonitor;
+  secureStorage: SecureStorage;
+  storage: KeyValueStorage;
+  supportsNativeAnimation: boolean;
+}

@@ -1,0 +1,27 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import BootSplash from 'react-native-bootsplash';
+import type { PlatformAdapters } from '..';
+import { appState } from './appState';
+import { DateTimePicker } from './DateTimePicker';
+import { files } from './files';
+import { imageCache } from './imageCache';
+import { imagePicker } from './imagePicker';
+import { createNetworkMonitor } from './network';
+import { secureStorage } from './secureStorage';
+import NativeBootClock from './specs/NativeBootClock';
+
+export function createNativePlatform(apiUrl: string): PlatformAdapters {
+  return {
+    appState,
+    bootClock: NativeBootClock,
+    DateTimePicker,
+    files,
+    hideSplashScreen: () => BootSplash.hide({ fade: true }),
+    imageCache,
+    imagePicker,
+    network: createNetworkMonitor(apiUrl),
+    secureStorage,
+    storage: createAsyncStorage('chalkline'),
+    supportsNativeAnimation: true,
+  };
+}
