@@ -1,0 +1,58 @@
+import type { Schemas } from '../../../src/api/types';
+import { createPage, findRecord, type FakeServer } from '../FakeServer';
+import { createAssignedExam, createAttempt, createResult } from '../fixtures/exams';
+import { getTimeAfter } from '../fixtures/time';
+
+const DAY_MINUTES = 24 * 60;
+
+/** Serves one attempt. A test passes its own record to read or change what the server holds. */
+export function registerAttemptRoutes(server: FakeServer, attempt = createAttempt()): void {
+  const examsByTab = {
+    upcoming: createAssignedExam({
+      id: 'exam-3',
+      title: 'Mock 8',
+      status: 'scheduled',
+      opensAt: getTimeAfter(2 * DAY_MINUTES),
+      closesAt: getTimeAfter(3 * DAY_MINUTES),
+    }),
+    available: createAssignedExam(attempt.exam),
+    completed: createAssignedExam({
+      id: 'exam-4',
+      title: 'Mock 6',
+      status: 'closed',
+      opensAt: getTimeAfter(-3 * DAY_MINUTES),
+      closesAt: getTimeAfter(-2 * DAY_MINUTES),
+    }),
+  };
+  const readAttempt = () => ({ ...attempt, serverTime: getTimeAfter(0) });
+
+  function saveAnswers(answers: Schemas['AnswerInput'][] = []): Schemas['SaveResult'] {
+    for (const {
+      questionId,
+      values,
+      sequence,
+      timeSpentMs = 0,
+      markedForReview = false,
+    } of answers) {
+      attempt.answers[questionId] = values;
+      attempt.answerDetails[questionId] = { sequence, timeSpentMs, markedForReview };
+    }
+    return { ...readAttempt(), rejectedSequences: [] };
+  }
+
+  server.setRoute('get', '/exams/assigned', ({ query }) =>
+    createPage([examsByTab[query.tab ?? 'available']]),
+  );
+  server.setRoute('get', '/exams/assigned/{id}', ({ path }) =>
+    findRecord(Object.values(examsByTab), path.id),
+  );
+  server.setRoute('post', '/attempts', readAttempt);
+  server.setRoute('get', '/attempts/{id}', readAttempt);
+  server.setRoute('put', '/attempts/{id}/answers', ({ body }) => saveAnswers(body.answers));
+  server.setEventHandler('answer:save', answer => saveAnswers([answer]));
+  server.setRoute('post', '/attempts/{id}/submit', ({ body }) => {
+    attempt.status = 'graded';
+    return saveAnswers(body.answers);
+  });
+  server.setRoute('get', '/attempts/{id}/result', () => createResult());
+}

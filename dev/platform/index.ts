@@ -1,0 +1,23 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { PlatformAdapters } from '../../src/platform';
+import { appState } from './appState';
+import { DateTimePicker } from './DateTimePicker';
+import { files } from './files';
+import { imageCache } from './imageCache';
+import { imagePicker } from './imagePicker';
+import { network } from './network';
+import { secureStorage } from './secureStorage';
+
+export const browserPlatform: PlatformAdapters = {
+  appState,
+  bootClock: { getElapsedMs: () => performance.timeOrigin + performance.now() },
+  DateTimePicker,
+  files,
+  hideSplashScreen: async () => {},
+  imageCache,
+  imagePicker,
+  network,
+  secureStorage,
+  storage: createAsyncStorage('chalkline'),
+  supportsNativeAnimation: false,
+};

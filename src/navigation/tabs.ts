@@ -1,0 +1,33 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import House from 'lucide-react-native/icons/house';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Library from 'lucide-react-native/icons/library';
+import type { Schemas } from '../api/types';
+import type { TabParamList } from './types';
+
+export interface TabDefinition {
+  screen: keyof TabParamList;
+  label: string;
+  icon: LucideIcon;
+}
+
+const MORE_TAB: TabDefinition = { screen: 'More', label: 'More', icon: LayoutGrid };
+
+export const TABS_BY_ROLE: Record<Schemas['Role'], TabDefinition[]> = {
+  student: [
+    { screen: 'StudentHome', label: 'Home', icon: House },
+    { screen: 'StudentExams', label: 'Tests', icon: ClipboardList },
+    MORE_TAB,
+  ],
+  teacher: [
+    { screen: 'Exams', label: 'Exams', icon: ClipboardList },
+    { screen: 'QuestionBank', label: 'Questions', icon: Library },
+    MORE_TAB,
+  ],
+  management: [
+    { screen: 'Exams', label: 'Exams', icon: ClipboardList },
+    { screen: 'QuestionBank', label: 'Questions', icon: Library },
+    MORE_TAB,
+  ],
+};

@@ -1,0 +1,46 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useAttemptSession } from '../../../api/attempts';
+import { ErrorState, Header, Screen, ScrollBody, Skeleton } from '../../../components';
+import { useStore } from '../../../hooks/useStore';
+import type { AttemptSession } from '../../../modules/answerQueue/AttemptSession';
+import type { ScreenProps } from '../../../navigation/types';
+import { AnsweringView } from './components/AnsweringView';
+import { SubmittingView } from './components/SubmittingView';
+
+interface PlayerProps extends Pick<ScreenProps<'ExamPlayer'>, 'navigation'> {
+  session: AttemptSession;
+}
+
+function Player({ session, navigation }: PlayerProps) {
+  const queryClient = useQueryClient();
+  const state = useStore(session.store);
+  const { phase } = session;
+
+  useEffect(() => {
+    if (phase === 'graded') {
+      queryClient.invalidateQueries({ refetchType: 'none' });
+      navigation.replace('Result', { attemptId: session.id });
+    }
+  }, [phase, navigation, queryClient, session]);
+
+  return phase === 'answering' ? (
+    <AnsweringView session={session} state={state} />
+  ) : (
+    <SubmittingView session={session} state={state} />
+  );
+}
+
+export function ExamPlayerScreen({ navigation, route }: ScreenProps<'ExamPlayer'>) {
+  const { data: session, error, refetch } = useAttemptSession(route.params.attemptId);
+  if (session) {
+    return <Player session={session} navigation={navigation} />;
+  }
+  return (
+    <Screen header={<Header title="Opening your test" isDark />}>
+      <ScrollBody>
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton shape="rows" />}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { AppText, Badge, Card, RichText, Row, TextButton } from '../../../../components';
+import { formatClock, joinDetails } from '../../../../utils/text';
+import { getOutcomeBadge, type NumberedQuestion } from '../outcomes';
+
+interface Props {
+  question: NumberedQuestion;
+  onOpenSolution(): void;
+}
+
+export function QuestionResultCard({ question, onOpenSolution }: Props) {
+  const { timeSpentMs, meanTimeMs } = question;
+  return (
+    <Card gap="sm">
+      <Row canWrap justify="space-between">
+        <Row>
+          <AppText variant="strong">Q{question.number}</AppText>
+          <Badge {...getOutcomeBadge(question)} />
+        </Row>
+        <AppText variant="caption" color="textSecondary">
+          {joinDetails(
+            formatClock(timeSpentMs / 1000),
+            meanTimeMs !== null && `average ${formatClock(meanTimeMs / 1000)}`,
+          )}
+        </AppText>
+      </Row>
+      <RichText text={question.text || 'Picture question'} numberOfLines={3} />
+      <Row justify="space-between">
+        <TextButton label="See solution" onPress={onOpenSolution} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,114 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { Schemas } from '../../../../api/types';
+import {
+  AppText,
+  Card,
+  Column,
+  HeroCard,
+  Notice,
+  ProgressBar,
+  ProgressRing,
+  Row,
+  StatRow,
+} from '../../../../components';
+import { useSession } from '../../../../context/MemberContext';
+import { useFormatters } from '../../../../hooks/useFormatters';
+import { getSeriesColor } from '../../../../theme';
+import { formatClock, formatCount, formatMarks, formatPercent } from '../../../../utils/text';
+
+interface Props {
+  result: Schemas['AttemptResult'];
+}
+
+function getRankLabel({ attemptNumber, isRankFinal }: Schemas['AttemptResult']): string {
+  if (attemptNumber > 1) {
+    return 'First-try rank';
+  }
+  return isRankFinal ? 'Rank in batch' : 'Rank so far';
+}
+
+function ScoreHero({ result }: Props) {
+  const isStudent = useSession().member.role === 'student';
+  const ratio = result.maxScore > 0 ? result.score / result.maxScore : 0;
+  return (
+    <HeroCard>
+      <Row gap="lg">
+        <ProgressRing ratio={ratio}>
+          <AppText variant="title" color="onDark">
+            {formatPercent(ratio)}
+          </AppText>
+        </ProgressRing>
+        <Column gap="none" isFlexible>
+          <AppText variant="caption" color="onDarkSecondary">
+            {isStudent ? 'Your score' : 'Score'}
+          </AppText>
+          <AppText variant="display" color="onDark">
+            {formatMarks(result.score)}
+            <AppText variant="heading" color="onDarkSecondary">{` / ${result.maxScore}`}</AppText>
+          </AppText>
+          <AppText variant="caption" color="onDark">
+            Batch average {formatMarks(result.batchMean)} · Top {formatMarks(result.topScore)}
+          </AppText>
+        </Column>
+      </Row>
+      <StatRow
+        isOnDark
+        stats={[
+          { label: getRankLabel(result), value: result.rank, suffix: `of ${result.rankedCount}` },
+          {
+            label: 'Accuracy',
+            value: result.accuracy === null ? '–' : formatPercent(result.accuracy),
+          },
+          {
+            label: 'Per question',
+            value: formatClock(result.timeSpentMs / result.questionCount / 1000),
+          },
+        ]}
+      />
+    </HeroCard>
+  );
+}
+
+function SubjectBars({ result }: Props) {
+  return (
+    <Card>
+      <AppText variant="heading" role="heading">
+        By subject
+      </AppText>
+      {result.subjects.map(({ subjectId, name, score, maxScore }, index) => (
+        <Column key={subjectId} gap="xs">
+          <Row>
+            <AppText isFlexible>{name}</AppText>
+            <AppText variant="strong">
+              {formatMarks(score)} / {maxScore}
+            </AppText>
+          </Row>
+          <ProgressBar ratio={score / maxScore} label={name} color={getSeriesColor(index)} />
+        </Column>
+      ))}
+      {result.negativeMarks > 0 && (
+        <AppText variant="caption" color="textSecondary">
+          {formatCount(result.negativeMarks, 'mark')} lost to negative marking
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+export function ResultSummary({ result }: Props) {
+  const { formatDateTime } = useFormatters();
+  return (
+    <>
+      <ScoreHero result={result} />
+      <SubjectBars result={result} />
+      {result.solutionsAt && (
+        <Notice
+          tone="info"
+          icon={Lock}
+          title={`Solutions open ${formatDateTime(result.solutionsAt)}.`}
+          message="Once everyone has finished, you can see each question’s marks and raise doubts."
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useResult } from '../../../api/attempts';
+import type { Schemas } from '../../../api/types';
+import {
+  ChipBar,
+  ErrorState,
+  Header,
+  List,
+  Screen,
+  Skeleton,
+  StaleDataNotice,
+} from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { ScreenProps } from '../../../navigation/types';
+import { joinDetails } from '../../../utils/text';
+import { LateAnswersNotice } from './components/LateAnswersNotice';
+import { QuestionResultCard } from './components/QuestionResultCard';
+import { ResultSummary } from './components/ResultSummary';
+import { SolutionSheet } from './components/SolutionSheet';
+import { createOutcomeChoices, type NumberedQuestion } from './outcomes';
+
+export function ResultScreen({ route }: ScreenProps<'Result'>) {
+  const { attemptId } = route.params;
+  const { data: result, error, refetch } = useResult(attemptId);
+  const { formatDate } = useFormatters();
+  const [outcome, setOutcome] = useState<Schemas['Outcome']>();
+  const [openQuestion, setOpenQuestion] = useState<NumberedQuestion>();
+  const questions = (result?.questions ?? []).map((question, index) => ({
+    ...question,
+    number: index + 1,
+  }));
+  const loadingState = error ? (
+    <ErrorState error={error} onRetry={refetch} />
+  ) : (
+    <Skeleton shape="detail" />
+  );
+
+  return (
+    <Screen
+      header={
+        <Header
+          title="Result"
+          subtitle={result && joinDetails(result.exam.title, formatDate(result.startedAt))}
+        />
+      }
+    >
+      <List
+        items={questions.filter(question => !outcome || question.outcome === outcome)}
+        getKey={question => question.id}
+        renderItem={question => (
+          <QuestionResultCard
+            question={question}
+            onOpenSolution={() => setOpenQuestion(question)}
+          />
+        )}
+        header={
+          result && (
+            <>
+              {error && <StaleDataNotice onRetry={refetch} />}
+              <LateAnswersNotice attemptId={attemptId} />
+              <ResultSummary result={result} />
+              {questions.length > 0 && (
+                <ChipBar
+                  choices={createOutcomeChoices(questions)}
+                  value={outcome}
+                  onChange={setOutcome}
+                />
+              )}
+            </>
+          )
+        }
+        placeholder={result ? undefined : loadingState}
+        onRefresh={refetch}
+      />
+      {openQuestion && (
+        <SolutionSheet question={openQuestion} onClose={() => setOpenQuestion(undefined)} />
+      )}
+    </Screen>
+  );
+}
