@@ -1,0 +1,58 @@
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { promisify } from 'node:util';
+import type { Schemas } from '../../src/api/types';
+import { signIn, type Account } from './api';
+
+export function generateEmail(): string {
+  return `${randomUUID().slice(0, 13)}@example.com`;
+}
+
+/** Creates an institute with nothing in it, and returns its manager. */
+export async function createEmptyInstitute(name = 'Hillview School'): Promise<Account> {
+  const contact = generateEmail();
+  const options = '--timezone Asia/Kolkata --currency INR --country IN --manager-name Meera';
+  await promisify(execFile)(
+    process.execPath,
+    [
+      ...`scripts/python.mjs -m flask --app dev.wsgi create-institute ${options}`.split(' '),
+      ...['--name', name, '--manager-contact', contact],
+    ],
+    { env: { ...process.env, DATABASE_SUFFIX: '_e2e' } },
+  );
+  return signIn(contact);
+}
+
+/** Creates an institute with one teacher, classroom, batch and subject, and no students. */
+export async function createInstitute() {
+  const manager = await createEmptyInstitute();
+  const path = `/institutes/${manager.session.institute.id}`;
+
+  async function createMember(fields: Schemas['MemberCreate']) {
+    const member = await manager.post('/members', { email: generateEmail(), ...fields });
+    return signIn(member.email);
+  }
+
+  const teacher = await createMember({ role: 'teacher', name: 'Vikram Nair' });
+  const classroom = await manager.post(`${path}/classrooms`, {
+    name: 'Room 1',
+    teacherIds: [teacher.id],
+  });
+  const batch = await manager.post(`${path}/batches`, {
+    name: 'Batch A',
+    classroomId: classroom.id,
+  });
+  const subject = await manager.post(`${path}/subjects`, { name: 'Physics' });
+
+  return {
+    manager,
+    teacher,
+    classroomId: classroom.id as string,
+    batchId: batch.id as string,
+    subjectId: subject.id as string,
+    createStudent: (name = 'Asha Rao') =>
+      createMember({ role: 'student', name, batchIds: [batch.id] }),
+  };
+}
+
+export type Institute = Awaited<ReturnType<typeof createInstitute>>;
