@@ -3,6 +3,7 @@ import { registerAttemptRoutes } from './routes/attempts';
 import { registerAuthRoutes } from './routes/auth';
 import { registerExamRoutes } from './routes/exams';
 import { registerInstituteRoutes } from './routes/institutes';
+import { registerProctoringRoutes } from './routes/proctoring';
 import { registerQuestionRoutes } from './routes/questions';
 
 /** The in-memory API of Jest and of the preview's `?api=fake`. It applies none of the server's rules. */
@@ -12,6 +13,7 @@ export function createFakeApi(): FakeServer {
   registerAuthRoutes(server);
   registerExamRoutes(server);
   registerInstituteRoutes(server);
+  registerProctoringRoutes(server);
   registerQuestionRoutes(server);
   return server;
 }

@@ -1,4 +1,5 @@
 import demoAccounts from '../demo-accounts.json';
+import { DevicePanel } from './DevicePanel';
 import { OutboxPanel } from './OutboxPanel';
 
 interface Props {
@@ -21,6 +22,8 @@ export function PreviewShell({ apiUrl }: Props) {
             <code>{account.email}</code>
           </article>
         ))}
+        <h2>Device</h2>
+        <DevicePanel />
         <h2>Outbox</h2>
         {apiUrl ? <OutboxPanel apiUrl={apiUrl} /> : <p>The fake API accepts any six digits.</p>}
       </aside>

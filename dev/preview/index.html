@@ -64,6 +64,11 @@
         display: block;
         color: #5f6580;
       }
+      .shell label {
+        display: flex;
+        justify-content: space-between;
+        margin: 4px 0;
+      }
       .shell code {
         user-select: all;
       }

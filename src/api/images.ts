@@ -5,6 +5,7 @@ import { usePlatform } from '../context/AppContext';
 import { useConnectionStatus } from '../context/ConnectionContext';
 import { useApi } from '../context/MemberContext';
 import type { LocalFile } from '../platform/files';
+import { uploadImage } from '../services/uploadImage';
 import { useApiMutation } from './useApiMutation';
 
 function measureAspectRatio(uri: string): Promise<number> {
@@ -55,9 +56,5 @@ export function useImagePrefetch(imageUrls: string[]): void {
 export function useUploadImage() {
   const api = useApi();
   const { files } = usePlatform();
-  return useApiMutation(async (file: LocalFile) => {
-    const body = new FormData();
-    await files.appendToForm(body, 'file', file);
-    return api.post('/images', { body });
-  });
+  return useApiMutation((file: LocalFile) => uploadImage(api, files, file));
 }

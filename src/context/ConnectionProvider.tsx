@@ -56,6 +56,11 @@ export function ConnectionProvider({ children }: PropsWithChildren) {
       answerQueue.synchronizeAttempts();
     }
   });
+  useSocketEvent('attempt:locked', () => answerQueue.synchronizeAttempts());
+  useSocketEvent('attempt:readmitted', () => {
+    answerQueue.synchronizeAttempts();
+    queryClient.invalidateQueries();
+  });
   useSocketEvent('exam:deadline-changed', () => answerQueue.synchronizeAttempts());
 
   const networkStatus = isUnreachable ? 'unreachable' : 'online';

@@ -33,7 +33,7 @@ function createMemberServices(
     answerQueue: new AnswerQueue({
       clock,
       storage: new AttemptStorage(platform.storage, memberId),
-      transport: createAttemptTransport(api, socket),
+      transport: createAttemptTransport(api, socket, platform),
     }),
     queryClient: createQueryClient(),
     persistOptions: createPersistOptions(platform.storage, memberId),

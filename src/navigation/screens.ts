@@ -8,6 +8,8 @@ import { ExamDetailScreen } from '../screens/Exams/ExamDetail';
 import { ExamListScreen } from '../screens/Exams/ExamList';
 import { ExamPreviewScreen } from '../screens/Exams/ExamPreview';
 import { StudentHomeScreen } from '../screens/Home/StudentHome';
+import { LiveMonitorScreen } from '../screens/Monitor/LiveMonitor';
+import { ProctorReportScreen } from '../screens/Monitor/ProctorReport';
 import { ContactInstituteScreen } from '../screens/More/ContactInstitute';
 import { MenuScreen } from '../screens/More/Menu';
 import { SwitchInstituteScreen } from '../screens/More/SwitchInstitute';
@@ -26,7 +28,9 @@ export const SCREEN_GETTERS = {
   ExamPreview: () => ExamPreviewScreen,
   Exams: () => ExamListScreen,
   ExamStart: () => ExamStartScreen,
+  LiveMonitor: () => LiveMonitorScreen,
   More: () => MenuScreen,
+  ProctorReport: () => ProctorReportScreen,
   QuestionBank: () => QuestionBankScreen,
   QuestionEditor: () => QuestionEditorScreen,
   Result: () => ResultScreen,

@@ -26,6 +26,8 @@ export type RootParamList = TabParamList & {
   ExamPlayer: { attemptId: string };
   ExamPreview: { title: string; paper: Schemas['PreviewRequest'] };
   ExamStart: { examId: string };
+  LiveMonitor: { examId: string };
+  ProctorReport: { attemptId: string };
   /** `question` edits that question. `initialValues` pre-fills a new one. */
   QuestionEditor: {
     question?: Schemas['QuestionResponse'];

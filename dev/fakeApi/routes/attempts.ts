@@ -1,4 +1,5 @@
 import type { Schemas } from '../../../src/api/types';
+import { MAX_BACKGROUND_COUNT } from '../../../src/modules/answerQueue/proctorEvents';
 import { createPage, findRecord, type FakeServer } from '../FakeServer';
 import { createAssignedExam, createAttempt, createResult } from '../fixtures/exams';
 import { getTimeAfter } from '../fixtures/time';
@@ -40,6 +41,24 @@ export function registerAttemptRoutes(server: FakeServer, attempt = createAttemp
     return { ...readAttempt(), rejectedSequences: [] };
   }
 
+  function recordEvent({ type }: Schemas['ProctorEventInput']): Schemas['AttemptState'] {
+    attempt.backgroundCount += type === 'app_background' ? 1 : 0;
+    return readAttempt();
+  }
+
+  // In the preview, a teacher readmits the student shortly after the phone locks itself.
+  server.addTimerCallback(() => {
+    if (attempt.status === 'locked') {
+      Object.assign(attempt, { status: 'in_progress', backgroundCount: 0 });
+      server.emitEvent('attempt:readmitted', { attemptId: attempt.id });
+    } else if (attempt.backgroundCount >= MAX_BACKGROUND_COUNT) {
+      attempt.status = 'locked';
+      server.emitEvent('attempt:locked', { attemptId: attempt.id });
+    }
+  });
+
+  server.setEventHandler('proctor:event', recordEvent);
+  server.setRoute('post', '/attempts/{id}/proctor-events', ({ body }) => recordEvent(body));
   server.setRoute('get', '/exams/assigned', ({ query }) =>
     createPage([examsByTab[query.tab ?? 'available']]),
   );

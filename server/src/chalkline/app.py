@@ -37,6 +37,7 @@ ROUTE_MODULES = (
     "images.routes",
     "institutes.routes",
     "members.routes",
+    "proctoring.routes",
     "questions.routes",
     "results.routes",
 )
@@ -46,6 +47,9 @@ HANDLER_MODULES = (
     "attempts.events",
     "attempts.tasks",
     "auth.tasks",
+    "proctoring.events",
+    "proctoring.presence",
+    "proctoring.tasks",
     "results.tasks",
 )
 
@@ -106,7 +110,7 @@ def create_app(
         max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
         cors_allowed_origins=socket_origins,
     )
-    configure_sockets(app)
+    configure_sockets(app, settings)
     if proxy_count := settings.trusted_proxy_count:
         app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
     return app

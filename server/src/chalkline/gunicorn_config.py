@@ -11,6 +11,8 @@ worker_class = "gevent"
 # Each connected phone holds one connection.
 worker_connections = 10_000
 backlog = 4096
+# The kernel then spreads connections evenly. Otherwise one worker accepts most of a burst.
+reuse_port = True
 keepalive = 30
 # Sockets never end by themselves, so this bounds a shutdown. Requests finish well within it.
 graceful_timeout = 10

@@ -1,8 +1,7 @@
-from datetime import datetime, timedelta
+from datetime import timedelta
 
 import pytest
 
-from chalkline.core.clock import get_current_time
 from tests.support.client import read_error, run_concurrently
 from tests.support.exams import (
     AttemptClient,
@@ -13,8 +12,8 @@ from tests.support.exams import (
 )
 
 
-def get_remaining_time(attempt):
-    return datetime.fromisoformat(attempt.get_state()["deadline"]) - get_current_time()
+def test_questions_are_withheld_between_submission_and_release(student, exam):
+    assert complete_attempt(student, exam).get_state()["questions"] == []
 
 
 def test_starting_again_resumes_the_unfinished_attempt(student, exam, attempt):
@@ -27,20 +26,20 @@ def test_concurrent_starts_create_one_attempt(institute, student):
 
 
 def test_deadline_is_the_duration_after_the_start(attempt):
-    assert get_remaining_time(attempt) == timedelta(minutes=60)
+    assert attempt.get_remaining_time() == timedelta(minutes=60)
 
 
 def test_deadline_is_capped_by_the_closing_time(institute, student, clock):
     exam = publish_exam(institute, closesAt=format_time(hours=1))
     clock.shift(timedelta(minutes=40))
-    assert get_remaining_time(AttemptClient(student, exam)) == timedelta(minutes=20)
+    assert AttemptClient(student, exam).get_remaining_time() == timedelta(minutes=20)
 
 
 def test_later_closing_time_extends_a_capped_attempt(institute, teacher, student):
     exam = publish_exam(institute, closesAt=format_time(minutes=20))
     attempt = AttemptClient(student, exam)
     teacher.patch(f"/exams/{exam['id']}", closesAt=format_time(hours=5))
-    assert get_remaining_time(attempt) == timedelta(minutes=60)
+    assert attempt.get_remaining_time() == timedelta(minutes=60)
 
 
 def test_changed_deadline_is_announced_to_the_student(teacher, student, exam, attempt):

@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from chalkline.core.clock import get_current_time
 from tests.support.client import read_json
@@ -79,6 +79,9 @@ class AttemptClient:
 
     def get_state(self):
         return read_json(self.student.get(self.path))
+
+    def get_remaining_time(self):
+        return datetime.fromisoformat(self.get_state()["deadline"]) - get_current_time()
 
     def get_values(self, question_index=0):
         return self.get_state()["answers"].get(self.question_ids[question_index])

@@ -19,4 +19,12 @@ export const examMessages = {
   exam_closed: 'This test has closed.',
   no_attempts_left: 'You’ve used all your attempts at this test.',
   attempt_not_graded: 'This test hasn’t been submitted yet.',
+
+  one_face_required:
+    'The selfie must show exactly one face. Face the camera, alone, in good light.',
+  selfie_required: 'Take a new selfie to start this test.',
+  attempt_on_other_device:
+    'This test was started on another phone or sign-in. Your teacher can readmit you on this one. No answer is lost.',
+  extra_minutes_required: 'Give at least 1 minute to reopen the test.',
+  later_attempt_exists: 'This student has started a newer attempt.',
 };

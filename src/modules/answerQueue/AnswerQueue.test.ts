@@ -25,6 +25,7 @@ async function launchQueue(memberId = 'student') {
     transport: createAttemptTransport(
       createApiClient(server.backend, credentials),
       server.backend.createSocket(credentials),
+      platform,
     ),
   });
   await queue.restoreAttempts();

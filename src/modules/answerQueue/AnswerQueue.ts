@@ -17,8 +17,9 @@ export class AnswerQueue {
 
   async openAttempt(attempt: Schemas['AttemptResponse']): Promise<AttemptSession> {
     const { id, exam, startedAt, questions } = attempt;
+    // A settled session is replaced, because the server withholds a graded attempt's questions.
     const session =
-      this.findSession(id) ??
+      this.listSessions().find(existing => existing.id === id && !existing.isSettled()) ??
       new AttemptSession(
         { id, exam, startedAt, questions },
         createProgress(attempt),

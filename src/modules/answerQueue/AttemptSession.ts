@@ -1,11 +1,14 @@
 import type { Schemas } from '../../api/types';
+import type { LocalFile } from '../../platform/files';
 import type { ServerClock } from '../../services/ServerClock';
+import { generateId } from '../../utils/ids';
 import { Store } from '../../utils/Store';
 import type { AttemptStorage } from './AttemptStorage';
 import type { AttemptTransport } from './attemptTransport';
 import {
   addTimeSpent,
   applyAcknowledgement,
+  applyServerState,
   listAnswers,
   mergeServerAttempt,
   recordAnswer,
@@ -13,6 +16,14 @@ import {
   type Paper,
   type Progress,
 } from './progress';
+import {
+  countBackgroundEvents,
+  listBackgroundEvents,
+  MAX_BACKGROUND_COUNT,
+  recordEventFailure,
+  removeEvent,
+  type PendingEvent,
+} from './proctorEvents';
 import { RetryLoop } from './RetryLoop';
 
 export interface AttemptDependencies {
@@ -39,7 +50,7 @@ export class AttemptSession {
   readonly id: string;
   readonly store: Store<AttemptState>;
   private readonly sendLoop = new RetryLoop(
-    () => this.hasWorkToSend(),
+    () => this.selectRequest() !== undefined,
     () => this.sendNextRequest(),
   );
   /** True when the server may have changed the status or deadline without this phone knowing. */
@@ -66,6 +77,9 @@ export class AttemptSession {
     const { status, isSubmitRequested } = this.progress;
     if (status !== 'in_progress') {
       return status === 'locked' ? 'locked' : 'graded';
+    }
+    if (countBackgroundEvents(this.progress) >= MAX_BACKGROUND_COUNT) {
+      return 'locked';
     }
     return isSubmitRequested || this.remainingMs <= 0 ? 'submitting' : 'answering';
   }
@@ -99,6 +113,17 @@ export class AttemptSession {
     this.viewStartedAt = undefined;
   }
 
+  reportEvent(type: Schemas['ProctorEventType'], photo?: LocalFile): void {
+    const sequence = this.getNextSequence();
+    const at = new Date(this.dependencies.clock.getNow()).toISOString();
+    const event = { id: generateId(), type, at, sequence, photo, failureCount: 0 };
+    this.commitProgress({
+      ...this.progress,
+      lastSequence: sequence,
+      events: [...this.progress.events, event],
+    });
+  }
+
   requestSubmit(): void {
     this.commitProgress({ ...this.collectViewTime(), isSubmitRequested: true });
   }
@@ -121,10 +146,14 @@ export class AttemptSession {
     clearTimeout(this.deadlineTimer);
   }
 
-  /** True when the attempt is graded and the server holds every answer. */
+  /** True when the attempt is graded and the server holds every answer and event. */
   isSettled(): boolean {
     const answers = Object.values(this.progress.answers);
-    return this.phase === 'graded' && answers.every(answer => answer.delivery === 'saved');
+    return (
+      this.phase === 'graded' &&
+      this.progress.events.length === 0 &&
+      answers.every(answer => answer.delivery === 'saved')
+    );
   }
 
   /** Milliseconds since the start, so that sequences also order changes made on two phones. */
@@ -182,15 +211,35 @@ export class AttemptSession {
     this.isPaperStored = !this.isSettled();
   }
 
-  private hasWorkToSend(): boolean {
-    return (
+  /** Answers go before proctor events, except for the events that stop the clock by locking. */
+  private selectRequest(): (() => Promise<void>) | undefined {
+    const [event] = this.progress.events;
+    const [backgroundEvent] = listBackgroundEvents(this.progress);
+    if (this.phase === 'locked' && backgroundEvent) {
+      return () => this.sendEvent(backgroundEvent);
+    }
+    if (
       this.isStale ||
       this.phase === 'submitting' ||
       listAnswers(this.progress, 'pending').length > 0
-    );
+    ) {
+      return () => this.sendAnswers();
+    }
+    return event && (() => this.sendEvent(event));
   }
 
   private async sendNextRequest(): Promise<void> {
+    try {
+      await this.selectRequest()?.();
+      this.updateState({ sendError: undefined });
+    } catch (error) {
+      this.isStale = true;
+      this.updateState({ sendError: error });
+      throw error;
+    }
+  }
+
+  private async sendAnswers(): Promise<void> {
     const { clock, transport } = this.dependencies;
     const { timeSpentMs } = this.progress;
     const pendingAnswers = listAnswers(this.progress, 'pending');
@@ -205,16 +254,22 @@ export class AttemptSession {
     this.isStale = false;
 
     await this.lastWrite;
+    const result = await (shouldSubmit
+      ? transport.submitAttempt(this.id, { answers, timeSpentMs })
+      : transport.saveAnswers(this.id, answers));
+    clock.setServerTime(result.serverTime);
+    this.commitProgress(applyAcknowledgement(this.progress, pendingAnswers, result));
+  }
+
+  private async sendEvent(event: PendingEvent): Promise<void> {
+    await this.lastWrite;
     try {
-      const result = await (shouldSubmit
-        ? transport.submitAttempt(this.id, { answers, timeSpentMs })
-        : transport.saveAnswers(this.id, answers));
-      clock.setServerTime(result.serverTime);
-      this.updateState({ sendError: undefined });
-      this.commitProgress(applyAcknowledgement(this.progress, pendingAnswers, result));
+      const state = await this.dependencies.transport.sendEvent(this.id, event);
+      this.commitProgress(
+        applyServerState(removeEvent(this.progress, event.id, state.backgroundCount), state),
+      );
     } catch (error) {
-      this.isStale = true;
-      this.updateState({ sendError: error });
+      this.commitProgress(recordEventFailure(this.progress, event.id));
       throw error;
     }
   }

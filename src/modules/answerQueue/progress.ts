@@ -1,5 +1,6 @@
 /** The phone's record of one attempt, and the pure functions that change it. */
 import type { Schemas } from '../../api/types';
+import { listBackgroundEvents, type PendingEvent } from './proctorEvents';
 
 /** `rejected` answers reached the server too late. They are sent again after a readmit. */
 export type DeliveryStatus = 'pending' | 'saved' | 'rejected';
@@ -19,9 +20,10 @@ export type Paper = Pick<Schemas['AttemptResponse'], 'id' | 'exam' | 'startedAt'
 
 export interface Progress extends Pick<
   Schemas['SaveResult'],
-  'status' | 'deadline' | 'readmitCount'
+  'status' | 'deadline' | 'readmitCount' | 'backgroundCount'
 > {
   answers: Record<string, LocalAnswer>;
+  events: PendingEvent[];
   /** Has an entry for each question that the student has seen. */
   timeSpentMs: Record<string, number>;
   questionIndex: number;
@@ -55,11 +57,11 @@ export function addTimeSpent(progress: Progress, questionId: string, durationMs:
   return { ...progress, timeSpentMs: { ...progress.timeSpentMs, [questionId]: totalMs } };
 }
 
-function applyServerState(
-  progress: Progress,
-  { status, deadline, readmitCount }: Schemas['SaveResult'] | Schemas['AttemptResponse'],
-): Progress {
-  const updated = { ...progress, status, deadline, readmitCount };
+export function applyServerState(progress: Progress, state: Schemas['AttemptState']): Progress {
+  const { status, deadline, readmitCount } = state;
+  // The server's count may already include a pending event whose acknowledgement was lost.
+  const { backgroundCount } = listBackgroundEvents(progress).length > 0 ? progress : state;
+  const updated = { ...progress, status, deadline, readmitCount, backgroundCount };
   if (readmitCount === progress.readmitCount) {
     return updated;
   }
@@ -93,7 +95,9 @@ export function createProgress({
     status,
     deadline,
     readmitCount,
+    backgroundCount: 0,
     answers: {},
+    events: [],
     timeSpentMs: {},
     questionIndex: 0,
     lastSequence: 0,

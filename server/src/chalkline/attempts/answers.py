@@ -7,8 +7,9 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import RowMapping, select, text
+from sqlalchemy import Executable, RowMapping, select, text
 
+from chalkline.attempts.binding import transfer_attempt
 from chalkline.attempts.models import Answer, Attempt
 from chalkline.attempts.schemas import AnswerInput, SaveResult
 from chalkline.attempts.timing import GRACE_PERIOD
@@ -23,37 +24,44 @@ from chalkline.questions.models import QuestionType
 from chalkline.questions.numbers import parse_number
 
 # FOR SHARE blocks grading until this upsert commits, and rereads the status if grading came first.
+# The attempt accepts the answers whose sequence is below `sequence_limit`.
 SAVE_ANSWERS = text("""
     WITH attempt AS (
-        SELECT id, status, deadline, readmit_count
+        SELECT status, deadline, readmit_count, background_count,
+            session_id <> :session_id AND submitted_at IS NULL AS is_bound_elsewhere,
+            CASE
+                WHEN deadline < :earliest_deadline OR session_id <> :session_id THEN 0
+                WHEN status = 'in_progress' THEN 9223372036854775807
+                WHEN status = 'locked' THEN lock_sequence
+                ELSE 0
+            END AS sequence_limit
         FROM attempts
         WHERE id = :attempt_id AND member_id = (
             SELECT members.id FROM auth_sessions JOIN members USING (auth_user_id)
             WHERE auth_sessions.id = :session_id AND role = 'student' AND members.status = 'active'
         )
         FOR SHARE
-    ), incoming AS (
-        SELECT answer.*,
-               attempt.status = 'in_progress' AND attempt.deadline >= :earliest_deadline
-                   AS is_accepted
+    ), saved AS (
+        INSERT INTO answers (
+            attempt_id, question_id, answer_values, sequence,
+            time_spent_ms, marked_for_review, saved_at
+        )
+        SELECT DISTINCT ON (question_id) CAST(:attempt_id AS uuid), answer.*, :arrival_time
         FROM attempt, json_to_recordset(CAST(:answers AS json)) AS answer (
             question_id uuid, "values" text[], sequence bigint,
             time_spent_ms integer, marked_for_review boolean
         )
-    ), saved AS (
-        INSERT INTO answers
-            (attempt_id, question_id, answer_values, sequence, time_spent_ms, marked_for_review)
-        SELECT :attempt_id, question_id, "values", sequence, time_spent_ms, marked_for_review
-        FROM incoming WHERE is_accepted ORDER BY question_id
+        WHERE sequence < sequence_limit
+        ORDER BY question_id, sequence DESC
         ON CONFLICT (attempt_id, question_id) DO UPDATE
         SET answer_values = excluded.answer_values,
             sequence = excluded.sequence,
             time_spent_ms = greatest(answers.time_spent_ms, excluded.time_spent_ms),
-            marked_for_review = excluded.marked_for_review
+            marked_for_review = excluded.marked_for_review,
+            saved_at = excluded.saved_at
         WHERE excluded.sequence > answers.sequence
     )
-    SELECT attempt.*, EXISTS (SELECT FROM incoming WHERE NOT is_accepted) AS has_rejections
-    FROM attempt
+    SELECT * FROM attempt
 """)
 
 # A row created here has sequence -1, so any answer replaces it.
@@ -105,69 +113,64 @@ def validate_answer(paper: Paper, answer: AnswerInput) -> None:
         )
 
 
-def build_save_parameters(
+def execute_in_transaction(
+    statement: Executable, parameters: dict[str, Any]
+) -> Sequence[RowMapping]:
+    return db.session.execute(statement, parameters).mappings().all()
+
+
+def save_answers(
     caller: Actor | TokenClaims,
     attempt_id: UUID,
     answers: Sequence[AnswerInput],
     arrival_time: datetime,
-) -> dict[str, Any]:
+    *,
+    autocommit: bool = True,
+) -> SaveResult:
+    """Save `answers`. Each replaces a stored answer only if its sequence is higher."""
     paper = load_paper(*load_paper_key(attempt_id, caller.member_id))
-    # ON CONFLICT cannot update a row twice, so only each question's latest answer is kept.
-    latest_answers: dict[UUID, AnswerInput] = {}
-    for answer in sorted(answers, key=lambda answer: answer.sequence):
+    for answer in answers:
         answer.values = sorted(set(answer.values))
         validate_answer(paper, answer)
-        latest_answers[answer.question_id] = answer
-    return {
-        "attempt_id": attempt_id,
-        "session_id": caller.session_id,
-        "earliest_deadline": arrival_time - GRACE_PERIOD,
-        "answers": to_json(list(latest_answers.values()), by_alias=False).decode(),
-    }
 
-
-def get_saved_row(rows: Sequence[RowMapping], attempt_id: UUID) -> RowMapping:
-    """SAVE_ANSWERS returns no row when the session has ended."""
+    execute = execute_autocommit if autocommit else execute_in_transaction
+    rows = execute(
+        SAVE_ANSWERS,
+        {
+            "attempt_id": attempt_id,
+            "session_id": caller.session_id,
+            "arrival_time": arrival_time,
+            "earliest_deadline": arrival_time - GRACE_PERIOD,
+            "answers": to_json(answers, by_alias=False).decode(),
+        },
+    )
     if not rows:
         raise NotFoundError("Attempt", attempt_id)
-    return rows[0]
+    state = dict(rows[0])
+    if state["is_bound_elsewhere"]:
+        transfer_attempt(caller.session_id, attempt_id)
+        db.session.commit()
+        return save_answers(caller, attempt_id, answers, arrival_time)
+    ignored_answers = [answer for answer in answers if answer.sequence >= state["sequence_limit"]]
+    return SaveResult(
+        **state,
+        id=attempt_id,
+        server_time=get_current_time(),
+        rejected_sequences=find_unstored_sequences(attempt_id, ignored_answers),
+    )
 
 
-def find_rejected_sequences(saved: RowMapping, answers: Sequence[AnswerInput]) -> list[int]:
+def find_unstored_sequences(attempt_id: UUID, answers: Sequence[AnswerInput]) -> list[int]:
     """An answer that was stored earlier, but whose acknowledgement was lost, is not rejected."""
-    if not saved["has_rejections"]:
+    if not answers:
         return []
-    statement = select(Answer.question_id, Answer.sequence).filter_by(attempt_id=saved["id"])
+    statement = select(Answer.question_id, Answer.sequence).filter_by(attempt_id=attempt_id)
     stored_sequences = dict(db.session.execute(statement).all())
     return [
         answer.sequence
         for answer in answers
         if answer.sequence > stored_sequences.get(answer.question_id, -1)
     ]
-
-
-def save_answers(
-    caller: Actor | TokenClaims, attempt_id: UUID, answers: Sequence[AnswerInput]
-) -> SaveResult:
-    """Save and commit `answers`. Each replaces a stored answer only if its sequence is higher."""
-    parameters = build_save_parameters(caller, attempt_id, answers, get_current_time())
-    saved = get_saved_row(execute_autocommit(SAVE_ANSWERS, parameters), attempt_id)
-    return SaveResult(
-        **saved,
-        server_time=get_current_time(),
-        rejected_sequences=find_rejected_sequences(saved, answers),
-    )
-
-
-def save_answers_in_transaction(
-    actor: Actor, attempt_id: UUID, answers: Sequence[AnswerInput], arrival_time: datetime
-) -> list[int]:
-    """Save `answers` without committing, and return the rejected sequences."""
-    if not answers:
-        return []
-    parameters = build_save_parameters(actor, attempt_id, answers, arrival_time)
-    saved = get_saved_row(db.session.execute(SAVE_ANSWERS, parameters).mappings().all(), attempt_id)
-    return find_rejected_sequences(saved, answers)
 
 
 def save_time_spent(attempt: Attempt, time_spent_ms: Mapping[UUID, int]) -> None:

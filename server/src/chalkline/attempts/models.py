@@ -16,6 +16,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from chalkline.core.clock import get_current_time
 from chalkline.core.database import Base, InstituteRecord
 from chalkline.exams.models import Exam
 
@@ -57,6 +58,19 @@ class Attempt(InstituteRecord):
     deadline: Mapped[datetime]
     readmit_count: Mapped[int] = mapped_column(default=0)
 
+    updated_at: Mapped[datetime] = mapped_column(
+        default=get_current_time, onupdate=get_current_time
+    )
+
+    # The sign-in that a proctored attempt is bound to; see binding.py.
+    session_id: Mapped[UUID | None]
+    transferable_since: Mapped[datetime | None]
+    # app_background events since the start or the last readmit.
+    background_count: Mapped[int] = mapped_column(default=0)
+    locked_at: Mapped[datetime | None]
+    # A locked attempt still accepts answers with a lower sequence.
+    lock_sequence: Mapped[int | None] = mapped_column(BigInteger)
+
     submitted_at: Mapped[datetime | None]
     # True when the server closed the attempt and its phone has delivered no complete submit.
     is_abandoned: Mapped[bool] = mapped_column(default=False)
@@ -75,3 +89,5 @@ class Answer(Base):
     sequence: Mapped[int] = mapped_column(BigInteger)
     time_spent_ms: Mapped[int]
     marked_for_review: Mapped[bool]
+    # Null on a row that holds only a time.
+    saved_at: Mapped[datetime | None] = mapped_column(index=True)

@@ -9,6 +9,7 @@ from chalkline.attempts.schemas import (
     SubmitRequest,
 )
 from chalkline.core.access import ALL_MEMBERS, STUDENTS, get_actor
+from chalkline.core.clock import get_current_time
 from chalkline.core.pagination import Page
 from chalkline.core.routing import Router
 from chalkline.core.schemas import IdPath
@@ -40,7 +41,7 @@ def get_attempt(path: IdPath) -> AttemptResponse:
 @router.put("/attempts/<uuid:id>/answers", roles=STUDENTS)
 def save_answers(path: IdPath, body: AnswerBatch) -> SaveResult:
     """The HTTP form of the socket event `answer:save`."""
-    return answers.save_answers(get_actor(), path.id, body.answers)
+    return answers.save_answers(get_actor(), path.id, body.answers, get_current_time())
 
 
 @router.post("/attempts/<uuid:id>/submit", roles=STUDENTS)

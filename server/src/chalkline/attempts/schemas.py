@@ -9,6 +9,7 @@ from chalkline.attempts.models import AttemptStatus
 from chalkline.core.pagination import PageQuery
 from chalkline.core.schemas import Marks, RequestModel, ResponseModel
 from chalkline.exams.schemas import ExamSummary, StudentQuestion
+from chalkline.images.schemas import ImageUrl
 from chalkline.questions.schemas import MAX_SELECTION_SIZE, AnswerValues
 
 SequenceNumber = Annotated[int, Field(ge=0, le=2**53 - 1)]
@@ -17,6 +18,7 @@ TimeSpentMs = Annotated[int, Field(ge=0, le=2**31 - 1)]
 
 class AttemptCreate(RequestModel):
     exam_id: UUID
+    selfie_url: ImageUrl | None = Field(default=None, description="Required if proctored.")
 
 
 class AnswerInput(RequestModel):
@@ -48,6 +50,7 @@ class AttemptState(ResponseModel):
     status: AttemptStatus
     deadline: datetime
     readmit_count: int
+    background_count: int
     server_time: datetime
 
 
@@ -68,7 +71,7 @@ class AttemptResponse(AttemptState):
     exam: ExamSummary
     started_at: datetime
     last_sequence: int
-    questions: list[StudentQuestion]
+    questions: list[StudentQuestion] = Field(description="Empty from submission until release.")
     answers: dict[UUID, list[str]]
     answer_details: dict[UUID, AnswerDetails]
 

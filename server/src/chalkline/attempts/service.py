@@ -4,7 +4,8 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
-from chalkline.attempts.answers import save_answers_in_transaction, save_time_spent
+from chalkline.attempts.answers import save_answers, save_time_spent
+from chalkline.attempts.binding import claim_attempt
 from chalkline.attempts.grading import grade_attempts
 from chalkline.attempts.loaders import load_attempt, lock_attempt
 from chalkline.attempts.models import Answer, Attempt, AttemptStatus
@@ -68,14 +69,23 @@ def load_current_attempt(actor: Actor, attempt_id: UUID) -> Attempt:
 
 def get_attempt(actor: Actor, attempt_id: UUID) -> AttemptResponse:
     attempt = load_current_attempt(actor, attempt_id)
-    return serialize_attempt(attempt, load_answers(attempt))
+    claim_attempt(actor, attempt)
+    response = serialize_attempt(attempt, load_answers(attempt))
+    db.session.commit()
+    if attempt.submitted_at and not attempt.exam.shows_solutions:
+        response.questions = []
+    return response
 
 
 def submit_attempt(actor: Actor, attempt_id: UUID, body: SubmitRequest) -> SaveResult:
     """Save the remaining answers and grade the attempt. Repeating the call changes nothing."""
     arrival_time = get_current_time()
     attempt = lock_attempt(actor, attempt_id)
-    rejected_sequences = save_answers_in_transaction(actor, attempt_id, body.answers, arrival_time)
+    claim_attempt(actor, attempt)
+    rejected_sequences = []
+    if body.answers:
+        saved = save_answers(actor, attempt_id, body.answers, arrival_time, autocommit=False)
+        rejected_sequences = saved.rejected_sequences
     if attempt.status is AttemptStatus.IN_PROGRESS:
         save_time_spent(attempt, body.time_spent_ms)
         grade_attempts(attempt.exam, [attempt], is_abandoned=bool(rejected_sequences))
@@ -89,6 +99,7 @@ def serialize_state(attempt: Attempt) -> AttemptState:
         status=attempt.status,
         deadline=attempt.deadline,
         readmit_count=attempt.readmit_count,
+        background_count=attempt.background_count,
         server_time=get_current_time(),
     )
 

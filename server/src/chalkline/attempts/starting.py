@@ -7,6 +7,7 @@ from sqlalchemy import bindparam, func, select
 from chalkline.attempts.models import Attempt
 from chalkline.attempts.schemas import AttemptCreate, AttemptResponse
 from chalkline.attempts.service import get_attempt, serialize_attempt
+from chalkline.attempts.signals import attempt_started
 from chalkline.attempts.timing import calculate_deadline
 from chalkline.core.access import Actor
 from chalkline.core.clock import get_current_time
@@ -55,7 +56,10 @@ def start_attempt(actor: Actor, body: AttemptCreate) -> AttemptResponse:
     validate_availability(exam, attempt_count)
 
     attempt = build_attempt(exam, actor.member_id, batch_id, attempt_count + 1)
+    attempt.session_id = actor.session_id if exam.proctored else None
     db.session.add(attempt)
+    db.session.flush()
+    attempt_started.send(attempt, actor=actor, selfie_url=body.selfie_url)
     db.session.commit()
     return serialize_attempt(attempt, answers=[])
 

@@ -5,17 +5,18 @@ from dataclasses import dataclass
 from typing import Any, TypeVar, cast, get_type_hints
 
 from blinker import Signal
-from flask import Flask, g, request
+from flask import Flask, current_app, g, request
 from flask_socketio import ConnectionRefusedError as SocketRefusedError
 from flask_socketio import join_room
 from pydantic import BaseModel, ValidationError
 
 from chalkline.auth.guard import get_bearer_token
 from chalkline.auth.tokens import TokenClaims, authorize_claims, decode_token, validate_expiry
+from chalkline.config import Settings
 from chalkline.core.access import ALL_MEMBERS, Roles
 from chalkline.core.error_responses import describe_error
 from chalkline.core.errors import ApiError, NotFoundError
-from chalkline.core.limits import reserve_request_slot
+from chalkline.core.limits import ConcurrencyLimit
 from chalkline.core.realtime import get_member_room, get_session_room, socketio
 
 CLAIMS_KEY = "chalkline.token_claims"
@@ -36,6 +37,8 @@ CLIENT_EVENTS: dict[str, ClientEvent] = {}
 
 # Sent with the connection's TokenClaims and the keyword `socket_id`. A killed worker sends nothing.
 socket_disconnected = Signal()
+# Sent with the connection's Actor and the keyword `socket_id`.
+socket_connected = Signal()
 
 
 def serialize_socket_error(error: Exception) -> dict[str, Any]:
@@ -48,8 +51,9 @@ def authenticate_connection(auth: object = None) -> None:
     try:
         token = auth.get("token") if isinstance(auth, dict) else None
         claims = decode_token(str(token or get_bearer_token()).removeprefix("Bearer "))
-        with reserve_request_slot():
+        with current_app.extensions["request_limit"]:
             actor = authorize_claims(claims, ALL_MEMBERS)
+            socket_connected.send(actor, socket_id=request.sid)  # type: ignore[attr-defined]
     except Exception as error:
         failure = serialize_socket_error(error)
         raise SocketRefusedError(failure["error"]["code"], failure) from error
@@ -119,12 +123,14 @@ def get_socket_id() -> str:
     return cast(str, g.socket_id)
 
 
-def configure_sockets(app: Flask) -> None:
+def configure_sockets(app: Flask, settings: Settings) -> None:
     """Route client events to their handlers.
 
     They bypass Flask-SocketIO's own dispatcher, which builds a request context for each event.
     The acknowledgement is `{ok: true, data}` or `{ok: false, status, error}`.
     """
+    # Events have their own limit, so a burst of starts or submits cannot crowd out answers.
+    event_limit = ConcurrencyLimit(settings.max_concurrent_requests)
 
     def dispatch_event(
         name: str, socket_id: str, payload: object = None, *_: object
@@ -137,7 +143,7 @@ def configure_sockets(app: Flask) -> None:
                 if name not in CLIENT_EVENTS:
                     raise NotFoundError("Event", name)
                 g.socket_id = socket_id
-                with reserve_request_slot():
+                with event_limit:
                     result = CLIENT_EVENTS[name].run(environ[CLAIMS_KEY], payload)
             except Exception as error:
                 return serialize_socket_error(error)

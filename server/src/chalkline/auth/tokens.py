@@ -67,13 +67,17 @@ def validate_expiry(claims: TokenClaims) -> None:
         raise UnauthorizedError("invalid_token", "Bearer token has expired")
 
 
+def find_actor(session_id: UUID) -> Actor | None:
+    rows = execute_autocommit(SELECT_ACTOR, {"session_id": session_id})
+    return Actor(session_id=session_id, **rows[0]) if rows else None
+
+
 def authorize_claims(claims: TokenClaims, roles: Roles) -> Actor:
     """Return the actor of a session that is still valid and whose member has one of `roles`."""
     validate_expiry(claims)
-    rows = execute_autocommit(SELECT_ACTOR, {"session_id": claims.session_id})
-    if not rows:
+    actor = find_actor(claims.session_id)
+    if actor is None:
         raise create_session_error(claims)
-    actor = Actor(session_id=claims.session_id, **rows[0])
     if actor.role not in roles:
         raise ForbiddenError("forbidden", f"Role is not permitted: role={actor.role}")
     return actor

@@ -1,10 +1,8 @@
 """Limits on request size, request rate and concurrency."""
 
-from collections.abc import Iterator
-from contextlib import ExitStack, contextmanager
-from threading import BoundedSemaphore
+from contextlib import ExitStack
 
-from flask import Flask, current_app, g
+from flask import Flask, g
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
@@ -24,20 +22,30 @@ def get_member_key() -> str:
     return str(get_actor().member_id)
 
 
-@contextmanager
-def reserve_request_slot() -> Iterator[None]:
-    """Refuse work beyond MAX_CONCURRENT_REQUESTS instead of queueing it for the database pool."""
-    slots: BoundedSemaphore = current_app.extensions["request_slots"]
-    if not slots.acquire(blocking=False):
-        raise UnavailableError("server_busy", "MAX_CONCURRENT_REQUESTS reached; retry with backoff")
-    try:
-        yield
-    finally:
-        slots.release()
+class ConcurrencyLimit:
+    """Refuses work beyond `limit`, instead of queueing it for the database pool.
+
+    The counter needs no lock, because greenlets switch only at I/O.
+    """
+
+    def __init__(self, limit: int) -> None:
+        self.limit = limit
+        self.active_count = 0
+
+    def __enter__(self) -> None:
+        if self.active_count >= self.limit:
+            raise UnavailableError(
+                "server_busy", f"Too many requests in flight: limit={self.limit}"
+            )
+        self.active_count += 1
+
+    def __exit__(self, *_exception_info: object) -> None:
+        self.active_count -= 1
 
 
 def configure_limits(app: Flask, settings: Settings) -> None:
-    app.extensions["request_slots"] = BoundedSemaphore(settings.max_concurrent_requests)
+    request_limit = ConcurrencyLimit(settings.max_concurrent_requests)
+    app.extensions["request_limit"] = request_limit
     app.config.update(
         MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
         RATELIMIT_STORAGE_URI=settings.redis_url,
@@ -50,7 +58,7 @@ def configure_limits(app: Flask, settings: Settings) -> None:
     @app.before_request
     def acquire_request_slot() -> None:
         g.request_slot = ExitStack()
-        g.request_slot.enter_context(reserve_request_slot())
+        g.request_slot.enter_context(request_limit)
 
     @app.teardown_request
     def release_request_slot(_error: BaseException | None) -> None:

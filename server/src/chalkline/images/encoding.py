@@ -1,4 +1,4 @@
-"""Decodes uploaded pictures and re-encodes them as upright WebP without metadata."""
+"""Decodes uploaded pictures and re-encodes them upright and without metadata."""
 
 from io import BytesIO
 from typing import IO, NamedTuple
@@ -10,7 +10,9 @@ from chalkline.core.errors import InvalidInputError
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF")
 MAX_PIXEL_COUNT = 52_000_000
 MAX_SIDE_PIXELS = 2000
-WEBP_QUALITY = 80
+QUALITY = 80
+# Thousands of selfies arrive as an exam opens, and JPEG encodes far faster than WebP.
+PRIVATE_IMAGE_FORMAT = "JPEG"
 
 
 class EncodedImage(NamedTuple):
@@ -38,12 +40,13 @@ def decode_image(stream: IO[bytes]) -> Image.Image:
         ) from error
 
 
-def encode_image(picture: Image.Image) -> EncodedImage:
-    foreground = picture.convert("RGBA")
+def encode_image(picture: Image.Image, image_format: str = "WEBP") -> EncodedImage:
+    has_transparency = picture.has_transparency_data
+    foreground = picture.convert("RGBA" if has_transparency else "RGB")
     foreground.thumbnail((MAX_SIDE_PIXELS, MAX_SIDE_PIXELS))
     # A new canvas carries none of the source's EXIF data, such as its location.
     canvas = Image.new("RGB", foreground.size, "white")
-    canvas.paste(foreground, mask=foreground)
+    canvas.paste(foreground, mask=foreground if has_transparency else None)
     output = BytesIO()
-    canvas.save(output, "WEBP", quality=WEBP_QUALITY, method=2)
+    canvas.save(output, image_format, quality=QUALITY, method=2)
     return EncodedImage(output.getvalue(), canvas.width, canvas.height)

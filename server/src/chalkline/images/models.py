@@ -10,7 +10,7 @@ class Image(InstituteRecord):
     __tablename__ = "images"
 
     uploaded_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
-    # GET /images/<id> serves a private image only to its uploader.
+    # A student's upload is a proctor image. Only the proctoring routes serve it, and it expires.
     is_private: Mapped[bool]
     width: Mapped[int]
     height: Mapped[int]

@@ -3,18 +3,19 @@ from pathlib import Path
 from typing import IO
 from uuid import UUID, uuid4
 
-from sqlalchemy import Select, or_, select
+from sqlalchemy import Select, select
 
 from chalkline.config import get_settings
 from chalkline.core.access import Actor, Role
 from chalkline.core.database import db
 from chalkline.core.errors import InvalidInputError, NotFoundError
-from chalkline.images.encoding import EncodedImage, decode_image, encode_image
+from chalkline.core.threads import run_in_thread
+from chalkline.images.encoding import PRIVATE_IMAGE_FORMAT, EncodedImage, decode_image, encode_image
 from chalkline.images.models import Image
 
 
 def get_image_path(image_id: UUID) -> Path:
-    return get_settings().media_directory / "images" / image_id.hex[:2] / f"{image_id.hex}.webp"
+    return get_settings().media_directory / "images" / image_id.hex[:2] / image_id.hex
 
 
 def parse_image_id(image_url: str) -> UUID:
@@ -41,21 +42,20 @@ def store_image(
 
 
 def upload_image(actor: Actor, stream: IO[bytes]) -> Image:
+    is_private = actor.role is Role.STUDENT
+    picture = run_in_thread(decode_image, stream)
     image = store_image(
-        encode_image(decode_image(stream)),
+        run_in_thread(encode_image, picture, PRIVATE_IMAGE_FORMAT if is_private else "WEBP"),
         institute_id=actor.institute_id,
         uploaded_by=actor.member_id,
-        is_private=actor.role is Role.STUDENT,
+        is_private=is_private,
     )
     db.session.commit()
     return image
 
 
 def select_readable_image_ids(actor: Actor) -> Select[UUID]:
-    return select(Image.id).where(
-        Image.institute_id == actor.institute_id,
-        or_(~Image.is_private, Image.uploaded_by == actor.member_id),
-    )
+    return select(Image.id).where(Image.institute_id == actor.institute_id, ~Image.is_private)
 
 
 def load_image_path(actor: Actor, image_id: UUID) -> Path:

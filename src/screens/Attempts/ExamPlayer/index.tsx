@@ -5,7 +5,11 @@ import { ErrorState, Header, Screen, ScrollBody, Skeleton } from '../../../compo
 import { useStore } from '../../../hooks/useStore';
 import type { AttemptSession } from '../../../modules/answerQueue/AttemptSession';
 import type { ScreenProps } from '../../../navigation/types';
+import { hasErrorCode } from '../../../services/errors';
 import { AnsweringView } from './components/AnsweringView';
+import { LockedView } from './components/LockedView';
+import { OTHER_DEVICE_CODE, OtherDeviceView } from './components/OtherDeviceView';
+import { ProctoredView } from './components/ProctoredView';
 import { SubmittingView } from './components/SubmittingView';
 
 interface PlayerProps extends Pick<ScreenProps<'ExamPlayer'>, 'navigation'> {
@@ -24,17 +28,25 @@ function Player({ session, navigation }: PlayerProps) {
     }
   }, [phase, navigation, queryClient, session]);
 
-  return phase === 'answering' ? (
-    <AnsweringView session={session} state={state} />
-  ) : (
-    <SubmittingView session={session} state={state} />
-  );
+  if (hasErrorCode(state.sendError, OTHER_DEVICE_CODE)) {
+    return <OtherDeviceView onRetry={() => session.synchronizeState()} />;
+  }
+  const PhaseView = {
+    answering: session.paper.exam.proctored ? ProctoredView : AnsweringView,
+    locked: LockedView,
+    submitting: SubmittingView,
+    graded: SubmittingView,
+  }[phase];
+  return <PhaseView session={session} state={state} />;
 }
 
 export function ExamPlayerScreen({ navigation, route }: ScreenProps<'ExamPlayer'>) {
   const { data: session, error, refetch } = useAttemptSession(route.params.attemptId);
   if (session) {
     return <Player session={session} navigation={navigation} />;
+  }
+  if (hasErrorCode(error, OTHER_DEVICE_CODE)) {
+    return <OtherDeviceView onRetry={refetch} />;
   }
   return (
     <Screen header={<Header title="Opening your test" isDark />}>

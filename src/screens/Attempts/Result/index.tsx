@@ -1,8 +1,10 @@
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState } from 'react';
 import { useResult } from '../../../api/attempts';
 import type { Schemas } from '../../../api/types';
 import {
   ChipBar,
+  EmptyState,
   ErrorState,
   Header,
   List,
@@ -12,6 +14,8 @@ import {
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { ScreenProps } from '../../../navigation/types';
+import { useSession } from '../../../context/MemberContext';
+import { hasErrorCode } from '../../../services/errors';
 import { joinDetails } from '../../../utils/text';
 import { LateAnswersNotice } from './components/LateAnswersNotice';
 import { QuestionResultCard } from './components/QuestionResultCard';
@@ -19,9 +23,10 @@ import { ResultSummary } from './components/ResultSummary';
 import { SolutionSheet } from './components/SolutionSheet';
 import { createOutcomeChoices, type NumberedQuestion } from './outcomes';
 
-export function ResultScreen({ route }: ScreenProps<'Result'>) {
+export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
   const { attemptId } = route.params;
   const { data: result, error, refetch } = useResult(attemptId);
+  const isStudent = useSession().member.role === 'student';
   const { formatDate } = useFormatters();
   const [outcome, setOutcome] = useState<Schemas['Outcome']>();
   const [openQuestion, setOpenQuestion] = useState<NumberedQuestion>();
@@ -35,6 +40,21 @@ export function ResultScreen({ route }: ScreenProps<'Result'>) {
     <Skeleton shape="detail" />
   );
 
+  if (isStudent && hasErrorCode(error, 'attempt_not_graded')) {
+    return (
+      <Screen header={<Header title="Result" />}>
+        <EmptyState
+          icon={LockOpen}
+          title="Your test is open again"
+          message="Your teacher gave you more time. Your answers are kept, and the clock is running."
+          action={{
+            label: 'Resume test',
+            onPress: () => navigation.replace('ExamPlayer', { attemptId }),
+          }}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       header={

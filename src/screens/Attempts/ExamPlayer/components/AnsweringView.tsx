@@ -14,20 +14,13 @@ import {
   ScrollBody,
   TextButton,
 } from '../../../../components';
-import type { DialogOptions } from '../../../../context/FeedbackContext';
-import { useDiscardPrompt } from '../../../../hooks/useDiscardPrompt';
 import type { Paper } from '../../../../modules/answerQueue/progress';
+import { useLeavePrompt } from '../hooks/useLeavePrompt';
+import { useOfflineReports } from '../hooks/useOfflineReports';
 import { useSubmitConfirmation } from '../hooks/useSubmitConfirmation';
 import type { PlayerViewProps } from '../types';
 import { PaletteSheet } from './PaletteSheet';
 import { PlayerHeader } from './PlayerHeader';
-
-const LEAVE_DIALOG: DialogOptions = {
-  title: 'Leave the test?',
-  message: 'Your answers are kept, but the clock keeps running. You can resume from Tests.',
-  confirmLabel: 'Leave',
-  cancelLabel: 'Stay',
-};
 
 function listImageUrls({ questions }: Paper): string[] {
   return questions
@@ -38,7 +31,8 @@ function listImageUrls({ questions }: Paper): string[] {
 export function AnsweringView({ session, state }: PlayerViewProps) {
   const [isPaletteOpen, setIsPaletteOpen] = useState(false);
   const confirmSubmit = useSubmitConfirmation(session);
-  useDiscardPrompt(true, LEAVE_DIALOG);
+  useLeavePrompt(session);
+  useOfflineReports(session);
   useImagePrefetch(useMemo(() => listImageUrls(session.paper), [session]));
   useEffect(() => {
     session.openQuestion(session.progress.questionIndex);

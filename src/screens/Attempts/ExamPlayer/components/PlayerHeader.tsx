@@ -3,6 +3,7 @@ import { AppText, Column, HeaderBar, IconButton, ProgressBar, Row } from '../../
 import { countStatuses, listQuestionStatuses } from '../questionStatus';
 import type { PlayerViewProps } from '../types';
 import { Countdown } from './Countdown';
+import { Proctor } from './Proctor';
 import { SaveStatus } from './SaveStatus';
 
 export function PlayerHeader({
@@ -23,6 +24,7 @@ export function PlayerHeader({
           <SaveStatus state={state} />
         </Column>
         <Countdown deadline={progress.deadline} />
+        {session.paper.exam.proctored && <Proctor session={session} />}
         <IconButton
           icon={LayoutGrid}
           label="All questions"

@@ -1,9 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Schemas } from '../../../../api/types';
-import { AppText, Column, ExamBadges, HeroCard, StatRow } from '../../../../components';
+import { AppText, Button, Column, ExamBadges, HeroCard, StatRow } from '../../../../components';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { capitalizeFirst } from '../../../../utils/text';
 
 export function ExamHero({ exam }: { exam: Schemas['ExamResponse'] }) {
+  const navigation = useNavigation();
+  const isOpen = exam.status === 'open';
   const { formatWindow } = useFormatters();
   return (
     <HeroCard>
@@ -24,6 +27,13 @@ export function ExamHero({ exam }: { exam: Schemas['ExamResponse'] }) {
           { label: 'Attempts each', value: exam.maxAttempts },
         ]}
       />
+      {(isOpen || exam.hasAttempts) && (
+        <Button
+          label={isOpen ? 'Live monitor' : 'Students and flags'}
+          variant={isOpen ? 'accent' : 'onDark'}
+          onPress={() => navigation.navigate('LiveMonitor', { examId: exam.id })}
+        />
+      )}
     </HeroCard>
   );
 }

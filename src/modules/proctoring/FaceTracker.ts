@@ -1,0 +1,20 @@
+type FaceEventType = 'face_missing' | 'multiple_faces';
+
+/** A glance away or a passer-by lasts for fewer consecutive checks than this. */
+const SUSTAINED_CHECK_COUNT = 3;
+/** A condition that persists is reported again after this many checks. */
+const REPEAT_CHECK_COUNT = 30;
+
+/** Turns a series of face counts into the events worth reporting. */
+export class FaceTracker {
+  private eventType?: FaceEventType;
+  private checkCount = 0;
+
+  addFaceCount(faceCount: number): FaceEventType | undefined {
+    const problem = faceCount === 0 ? 'face_missing' : 'multiple_faces';
+    const eventType = faceCount === 1 ? undefined : problem;
+    this.checkCount = eventType === this.eventType ? this.checkCount + 1 : 1;
+    this.eventType = eventType;
+    return this.checkCount % REPEAT_CHECK_COUNT === SUSTAINED_CHECK_COUNT ? eventType : undefined;
+  }
+}
