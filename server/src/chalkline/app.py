@@ -107,6 +107,8 @@ def create_app(
         async_mode="gevent" if is_module_patched("socket") else "threading",
         # Long polling would need sticky sessions between workers.
         transports=["websocket"],
+        # One connection's events run one at a time and in order, which also bounds its rate.
+        async_handlers=False,
         max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
         cors_allowed_origins=socket_origins,
     )

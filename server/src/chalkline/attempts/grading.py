@@ -1,20 +1,32 @@
 """Grades attempts, and closes those that their phones never submitted."""
 
 from collections.abc import Sequence
-from fractions import Fraction
+from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, and_, bindparam, select
 
-from chalkline.attempts.marking import convert_to_decimal, mark_answer
+from chalkline.attempts.marking import mark_answer, sum_marks
 from chalkline.attempts.models import Answer, Attempt, AttemptStatus
 from chalkline.attempts.timing import GRACE_PERIOD
 from chalkline.core.clock import get_current_time
 from chalkline.core.database import db
 from chalkline.exams.models import Exam
-from chalkline.exams.paper import load_paper
+from chalkline.exams.paper import Paper, load_paper
 
 GRADING_BATCH_SIZE = 100
+
+SELECT_ANSWER_VALUES = select(Answer.question_id, Answer.values).where(
+    Answer.attempt_id == bindparam("attempt_id")
+)
+
+
+def calculate_score(paper: Paper, attempt: Attempt) -> Decimal:
+    answers = db.session.execute(SELECT_ANSWER_VALUES, {"attempt_id": attempt.id}).all()
+    return sum_marks(
+        mark_answer(paper.questions_by_id[question_id].content, values)
+        for question_id, values in answers
+    )
 
 
 def grade_attempts(exam: Exam, attempts: Sequence[Attempt], *, is_abandoned: bool) -> None:
@@ -24,20 +36,12 @@ def grade_attempts(exam: Exam, attempts: Sequence[Attempt], *, is_abandoned: boo
     every save that the lock waited for.
     """
     paper = load_paper(exam.id, exam.paper_version)
-    scores = {attempt.id: Fraction(0) for attempt in attempts}
-    answers = db.session.execute(
-        select(Answer.attempt_id, Answer.question_id, Answer.values).where(
-            Answer.attempt_id.in_(scores)
-        )
-    )
-    for attempt_id, question_id, values in answers:
-        scores[attempt_id] += mark_answer(paper.questions_by_id[question_id].content, values).score
-
-    for attempt in attempts:
+    scores = [calculate_score(paper, attempt) for attempt in attempts]
+    for attempt, score in zip(attempts, scores, strict=True):
         attempt.status = AttemptStatus.GRADED
         attempt.submitted_at = min(get_current_time(), attempt.deadline + GRACE_PERIOD)
         attempt.is_abandoned = is_abandoned
-        attempt.score = convert_to_decimal(scores[attempt.id])
+        attempt.score = score
 
 
 def build_expired_condition() -> ColumnElement[bool]:

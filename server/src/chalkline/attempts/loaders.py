@@ -1,9 +1,11 @@
 """Loads and authorizes attempts, and takes their row locks in the one safe order."""
 
+from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, bindparam, select
 from sqlalchemy.orm import joinedload
+from sqlalchemy.orm.attributes import set_committed_value
 
 from chalkline.attempts.models import Attempt
 from chalkline.core.access import Actor, Role
@@ -12,6 +14,28 @@ from chalkline.core.errors import NotFoundError
 from chalkline.exams.models import Exam
 from chalkline.members.scope import select_visible_batch_ids
 
+RowT = TypeVar("RowT")
+
+IS_MEMBERS_ATTEMPT = (Attempt.id == bindparam("attempt_id")) & (
+    Attempt.member_id == bindparam("member_id")
+)
+SELECT_ATTEMPT = (
+    select(Attempt).where(IS_MEMBERS_ATTEMPT).options(joinedload(Attempt.exam, innerjoin=True))
+)
+LOCK_EXAM = (
+    select(Exam)
+    .join(Attempt)
+    .where(IS_MEMBERS_ATTEMPT)
+    .with_for_update(of=Exam, read=True)
+    .execution_options(populate_existing=True)
+)
+LOCK_ATTEMPT = (
+    select(Attempt)
+    .where(Attempt.id == bindparam("attempt_id"))
+    .with_for_update()
+    .execution_options(populate_existing=True)
+)
+
 
 def build_visibility_condition(actor: Actor) -> ColumnElement[bool]:
     if actor.role is Role.STUDENT:
@@ -19,15 +43,23 @@ def build_visibility_condition(actor: Actor) -> ColumnElement[bool]:
     return Attempt.batch_id.in_(select_visible_batch_ids(actor))
 
 
-def load_attempt(actor: Actor, attempt_id: UUID) -> Attempt:
-    attempt = db.session.scalar(
-        select(Attempt)
-        .where(Attempt.id == attempt_id, build_visibility_condition(actor))
-        .options(joinedload(Attempt.exam, innerjoin=True))
-    )
-    if attempt is None:
+def execute_visible(statement: Select[RowT], actor: Actor, attempt_id: UUID) -> RowT:
+    """Run one of the statements above. A student's own attempt needs no statement to be built."""
+    member_id: UUID | None = actor.member_id
+    if actor.role is not Role.STUDENT:
+        member_id = db.session.scalar(
+            select(Attempt.member_id).where(
+                Attempt.id == attempt_id, build_visibility_condition(actor)
+            )
+        )
+    record = db.session.scalar(statement, {"attempt_id": attempt_id, "member_id": member_id})
+    if record is None:
         raise NotFoundError("Attempt", attempt_id)
-    return attempt
+    return record
+
+
+def load_attempt(actor: Actor, attempt_id: UUID) -> Attempt:
+    return execute_visible(SELECT_ATTEMPT, actor, attempt_id)
 
 
 def lock_attempt(actor: Actor, attempt_id: UUID) -> Attempt:
@@ -36,15 +68,7 @@ def lock_attempt(actor: Actor, attempt_id: UUID) -> Attempt:
     The exam lock blocks a concurrent edit, release or regrade. The attempt lock waits for saves
     in flight, which hold FOR SHARE, and blocks later ones.
     """
-    exam = db.session.scalar(
-        select(Exam)
-        .join(Attempt)
-        .where(Attempt.id == attempt_id, build_visibility_condition(actor))
-        .with_for_update(of=Exam, read=True)
-        .execution_options(populate_existing=True)
-    )
-    if exam is None:
-        raise NotFoundError("Attempt", attempt_id)
-    attempt = db.session.get_one(Attempt, attempt_id, with_for_update=True, populate_existing=True)
-    attempt.exam = exam
+    exam = execute_visible(LOCK_EXAM, actor, attempt_id)
+    attempt = db.session.scalars(LOCK_ATTEMPT, {"attempt_id": attempt_id}).one()
+    set_committed_value(attempt, "exam", exam)
     return attempt

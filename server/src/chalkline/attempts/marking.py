@@ -1,6 +1,7 @@
 """The marking rules, in exact arithmetic. Every score in the product comes from mark_answer."""
 
-from collections.abc import Sequence
+import math
+from collections.abc import Iterable, Sequence
 from decimal import Decimal
 from enum import StrEnum
 from fractions import Fraction
@@ -54,5 +55,10 @@ def mark_answer(question: QuestionContentResponse, values: Sequence[str]) -> Mar
     return Mark(Outcome.WRONG, -convert_to_fraction(question.negative))
 
 
-def convert_to_decimal(score: Fraction | int) -> Decimal:
-    return (Decimal(score.numerator) / score.denominator).quantize(STORED_PRECISION)
+def sum_marks(marks: Iterable[Mark]) -> Decimal:
+    """Return the exact total, rounded once to STORED_PRECISION."""
+    ratios = [mark.score.as_integer_ratio() for mark in marks]
+    # Integers over one common denominator add far faster than Fractions do.
+    common_denominator = math.lcm(*(denominator for _, denominator in ratios))
+    total = sum(numerator * common_denominator // denominator for numerator, denominator in ratios)
+    return (Decimal(total) / common_denominator).quantize(STORED_PRECISION)

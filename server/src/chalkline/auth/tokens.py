@@ -1,7 +1,7 @@
 """Session tokens, and the lookup of the actor that a token stands for."""
 
 from datetime import timedelta
-from functools import cache
+from functools import cache, lru_cache
 from typing import NamedTuple
 from uuid import UUID
 
@@ -48,7 +48,9 @@ def encode_token(session_id: UUID, member_id: UUID) -> str:
     return jwt.encode(claims, load_signing_key(get_settings().secret_key), ALGORITHM)
 
 
+@lru_cache(maxsize=20_000)
 def decode_token(token: str) -> TokenClaims:
+    """Verify the signature. The result is cached, so callers check the expiry separately."""
     try:
         claims = jwt.decode(
             token,
@@ -62,7 +64,6 @@ def decode_token(token: str) -> TokenClaims:
 
 
 def validate_expiry(claims: TokenClaims) -> None:
-    """A socket outlives its handshake, so its token's expiry is checked on each event."""
     if claims.expiry_timestamp <= get_current_time().timestamp():
         raise UnauthorizedError("invalid_token", "Bearer token has expired")
 

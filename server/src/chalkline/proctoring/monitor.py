@@ -1,9 +1,25 @@
 """The rows of the live monitor."""
 
 from collections.abc import Collection
+from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import Select, Text, and_, cast, exists, func, literal, select, union
+from sqlalchemy import (
+    ARRAY,
+    Executable,
+    Select,
+    Text,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    cast,
+    exists,
+    func,
+    literal,
+    select,
+    union,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import aliased
 
@@ -50,6 +66,7 @@ SELECT_ROWS = select(
 NAME_ORDER = (func.lower(Member.name, type_=Text), Member.id)
 
 
+@lru_cache(maxsize=256)
 def select_monitored_member_ids(actor: Actor, exam_id: UUID) -> Select[UUID]:
     """Select the actor's students who are assigned the exam or have attempted it."""
     assigned_ids = (
@@ -70,7 +87,9 @@ def select_monitored_member_ids(actor: Actor, exam_id: UUID) -> Select[UUID]:
     return select(Member.id).where(Member.id.in_(union(assigned_ids, attempted_ids)))
 
 
-def load_rows(actor: Actor, exam_id: UUID, member_ids: Collection[UUID]) -> list[MonitorRow]:
+@lru_cache(maxsize=256)
+def select_latest_rows(actor: Actor, exam_id: UUID) -> Executable:
+    """Select the rows of the parameter `member_ids`. Building this costs more than running it."""
     later = aliased(Attempt)
     has_later_attempt = exists().where(
         later.member_id == Attempt.member_id,
@@ -83,8 +102,17 @@ def load_rows(actor: Actor, exam_id: UUID, member_ids: Collection[UUID]) -> list
         build_visibility_condition(actor),
         ~has_later_attempt,
     )
-    statement = SELECT_ROWS.outerjoin(Attempt, is_latest_attempt).where(Member.id.in_(member_ids))
-    return list(map(MonitorRow.model_validate, db.session.execute(statement.order_by(*NAME_ORDER))))
+    return (
+        SELECT_ROWS.outerjoin(Attempt, is_latest_attempt)
+        .where(Member.id == any_(bindparam("member_ids", type_=ARRAY(Uuid))))
+        .order_by(*NAME_ORDER)
+    )
+
+
+def load_rows(actor: Actor, exam_id: UUID, member_ids: Collection[UUID]) -> list[MonitorRow]:
+    rows = db.session.execute(select_latest_rows(actor, exam_id), {"member_ids": list(member_ids)})
+    column_names = list(rows.keys())
+    return [MonitorRow.model_validate(dict(zip(column_names, row, strict=True))) for row in rows]
 
 
 def load_attempt_row(attempt: Attempt) -> MonitorRow:

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
 
-from chalkline.attempts.marking import Mark, Outcome, convert_to_decimal, mark_answer
+from chalkline.attempts.marking import Mark, Outcome, mark_answer, sum_marks
 from chalkline.attempts.models import Attempt
 from chalkline.attempts.service import load_answers, load_current_attempt
 from chalkline.core.access import Actor, Role
@@ -58,7 +58,7 @@ def get_result(actor: Actor, attempt_id: UUID) -> AttemptResult:
         started_at=attempt.started_at,
         score=attempt.score,
         max_score=paper.max_score,
-        negative_marks=convert_to_decimal(-sum(mark.score for mark in marks if mark.score < 0)),
+        negative_marks=-sum_marks(mark for mark in marks if mark.outcome is Outcome.WRONG),
         accuracy=correct_count / answered_count if answered_count else None,
         question_count=len(marks),
         answered_count=answered_count,
@@ -105,7 +105,7 @@ def sum_scores_by_subject(marked: Sequence[MarkedQuestion]) -> list[SubjectScore
         SubjectScore(
             subject_id=subject_id,
             name=items[0].question.student_view.subject_name,
-            score=convert_to_decimal(sum(item.mark.score for item in items)),
+            score=sum_marks(item.mark for item in items),
             max_score=sum(item.question.content.marks for item in items),
         )
         for subject_id, items in items_by_subject_id.items()
@@ -133,7 +133,7 @@ def serialize_questions(
                 correct=item.question.content.correct,
                 explanation=item.question.content.explanation,
                 outcome=item.mark.outcome,
-                score=convert_to_decimal(item.mark.score),
+                score=sum_marks([item.mark]),
                 time_spent_ms=item.time_spent_ms,
                 mean_time_ms=mean_times_by_question_id[view.id],
             )
