@@ -1,5 +1,6 @@
 """Fake email and SMS senders that write to an outbox, and the route that lists it."""
 
+from collections.abc import Sequence
 from typing import Literal, cast
 
 import redis
@@ -10,7 +11,13 @@ from chalkline.config import Settings
 from chalkline.core.access import PUBLIC
 from chalkline.core.routing import Router
 from chalkline.core.schemas import RequestModel, ResponseModel
-from chalkline.messaging.senders import EmailMessage
+from chalkline.messaging.senders import (
+    DeliveryOutcome,
+    EmailMessage,
+    EmailSender,
+    SmsMessage,
+    SmsSender,
+)
 
 MAX_MESSAGE_COUNT = 100
 RETENTION_SECONDS = 24 * 60 * 60
@@ -52,27 +59,33 @@ class Outbox:
         return [OutboxMessage.model_validate_json(item) for item in items]
 
 
-class FakeEmailSender:
+class FakeEmailSender(EmailSender):
     def __init__(self, outbox: Outbox) -> None:
         self.outbox = outbox
 
-    def send_email(self, message: EmailMessage) -> None:
-        self.outbox.add_message(
-            OutboxMessage(
-                channel="email",
-                recipient=message.recipient,
-                subject=message.subject,
-                body=message.text,
+    def send_batch(self, messages: Sequence[EmailMessage]) -> list[DeliveryOutcome]:
+        for message in messages:
+            self.outbox.add_message(
+                OutboxMessage(
+                    channel="email",
+                    recipient=message.recipient,
+                    subject=message.subject,
+                    body=message.text,
+                )
             )
-        )
+        return [None] * len(messages)
 
 
-class FakeSmsSender:
+class FakeSmsSender(SmsSender):
     def __init__(self, outbox: Outbox) -> None:
         self.outbox = outbox
 
-    def send_sms(self, phone: str, text: str) -> None:
-        self.outbox.add_message(OutboxMessage(channel="sms", recipient=phone, body=text))
+    def send_batch(self, messages: Sequence[SmsMessage]) -> list[DeliveryOutcome]:
+        for message in messages:
+            self.outbox.add_message(
+                OutboxMessage(channel="sms", recipient=message.phone, body=message.text)
+            )
+        return [None] * len(messages)
 
 
 router = Router("dev_outbox")

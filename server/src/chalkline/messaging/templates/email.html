@@ -8,6 +8,16 @@
         {% for paragraph in paragraphs %}
         <p style="margin: 0 0 12px; font-size: 15px; line-height: 22px; white-space: pre-line">{{ paragraph }}</p>
         {% endfor %}
+        {% if details %}
+        <table style="width: 100%; margin-top: 16px; padding: 8px 16px; background: #f0f2f8; border-radius: 12px; font-size: 15px; line-height: 22px">
+          {% for label, value in details %}
+          <tr>
+            <th scope="row" style="padding: 6px 16px 6px 0; color: #5f6580; font-weight: normal; text-align: left; vertical-align: top">{{ label }}</th>
+            <td style="padding: 6px 0; font-weight: bold">{{ value }}</td>
+          </tr>
+          {% endfor %}
+        </table>
+        {% endif %}
       </div>
     </div>
   </body>
