@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useExams } from '../../../api/exams';
+import type { Schemas } from '../../../api/types';
+import { AppText, Button, Column, HeroCard, IconTile, Row } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+
+function RunningExamRow({ exam }: { exam: Schemas['ExamResponse'] }) {
+  const navigation = useNavigation();
+  const { formatDateTime } = useFormatters();
+  return (
+    <Row gap="md">
+      <IconTile icon={exam.proctored ? ShieldCheck : ClipboardList} tone="onDark" />
+      <Column gap="xxs" isFlexible>
+        <AppText variant="strong" color="onDark" numberOfLines={2}>
+          {exam.title}
+        </AppText>
+        <AppText variant="caption" color="onDarkSecondary">
+          Closes {formatDateTime(exam.closesAt)}
+        </AppText>
+      </Column>
+      <Button
+        label="Open"
+        accessibilityLabel={`Open: ${exam.title}`}
+        variant="accent"
+        isSmall
+        onPress={() => navigation.navigate('ExamDetail', { examId: exam.id })}
+      />
+    </Row>
+  );
+}
+
+/** The exams that are open now. Practice tests need no supervision, so they are left out. */
+export function RunningExamsCard() {
+  const { data } = useExams({ status: 'open', limit: 200 });
+  const exams = data?.items.filter(exam => exam.kind === 'exam') ?? [];
+  if (exams.length === 0) {
+    return null;
+  }
+  return (
+    <HeroCard isCompact>
+      {exams.map(exam => (
+        <RunningExamRow key={exam.id} exam={exam} />
+      ))}
+    </HeroCard>
+  );
+}

@@ -1,0 +1,12 @@
+import { RunningExamsCard } from '../../Exams/components/RunningExamsCard';
+import { PlannerSection } from '../../Planner/components/PlannerSection';
+import { HomeScreen } from '../components/HomeScreen';
+
+export function TeacherHomeScreen() {
+  return (
+    <HomeScreen>
+      <RunningExamsCard />
+      <PlannerSection />
+    </HomeScreen>
+  );
+}
