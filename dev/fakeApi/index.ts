@@ -3,6 +3,8 @@ import { registerAttemptRoutes } from './routes/attempts';
 import { registerAuthRoutes } from './routes/auth';
 import { registerExamRoutes } from './routes/exams';
 import { registerInstituteRoutes } from './routes/institutes';
+import { registerNotificationRoutes } from './routes/notifications';
+import { registerPlannerRoutes } from './routes/planner';
 import { registerQuestionRoutes } from './routes/questions';
 
 /** The in-memory API of Jest and of the preview's `?api=fake`. It applies none of the server's rules. */
@@ -12,6 +14,8 @@ export function createFakeApi(): FakeServer {
   registerAuthRoutes(server);
   registerExamRoutes(server);
   registerInstituteRoutes(server);
+  registerNotificationRoutes(server);
+  registerPlannerRoutes(server);
   registerQuestionRoutes(server);
   return server;
 }

@@ -6,6 +6,7 @@ import { files } from './files';
 import { imageCache } from './imageCache';
 import { imagePicker } from './imagePicker';
 import { network } from './network';
+import { notifier } from './notifier';
 import { secureStorage } from './secureStorage';
 
 export const browserPlatform: PlatformAdapters = {
@@ -17,6 +18,7 @@ export const browserPlatform: PlatformAdapters = {
   imageCache,
   imagePicker,
   network,
+  notifier,
   secureStorage,
   storage: createAsyncStorage('chalkline'),
   supportsNativeAnimation: false,

@@ -1,4 +1,5 @@
 import type { AnswerQueue } from '../modules/answerQueue/AnswerQueue';
+import type { NotificationTray } from '../modules/notifications/NotificationTray';
 import type { ApiClient } from '../services/apiClient';
 import type { Session } from '../services/SessionManager';
 import type { SocketClient } from '../services/socketClient';
@@ -9,6 +10,7 @@ export interface MemberServices {
   api: ApiClient;
   socket: SocketClient;
   answerQueue: AnswerQueue;
+  notificationTray: NotificationTray;
 }
 
 export const [MemberContext, useMemberServices] =

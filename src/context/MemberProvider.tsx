@@ -3,6 +3,7 @@ import { useEffect, useState, type PropsWithChildren } from 'react';
 import { AnswerQueue } from '../modules/answerQueue/AnswerQueue';
 import { AttemptStorage } from '../modules/answerQueue/AttemptStorage';
 import { createAttemptTransport } from '../modules/answerQueue/attemptTransport';
+import { NotificationTray } from '../modules/notifications/NotificationTray';
 import { createApiClient } from '../services/apiClient';
 import type { Credentials } from '../services/backend';
 import { createPersistOptions, createQueryClient } from '../services/queryCache';
@@ -35,6 +36,7 @@ function createMemberServices(
       storage: new AttemptStorage(platform.storage, memberId),
       transport: createAttemptTransport(api, socket),
     }),
+    notificationTray: new NotificationTray(memberId, { ...platform, clock }),
     queryClient: createQueryClient(),
     persistOptions: createPersistOptions(platform.storage, memberId),
   };
@@ -56,6 +58,7 @@ export function MemberProvider({ session, children }: PropsWithChildren<{ sessio
       if (!appServices.sessionManager.findSession(memberId)) {
         services.persistOptions.persister.removeClient();
         appServices.platform.imageCache.deleteAll();
+        services.notificationTray.cancelAll();
       }
     };
   }, [appServices, memberId, services]);

@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useCallback, type ComponentType } from 'react';
 import { useSession } from '../context/MemberContext';
 import { useReducedMotion } from '../context/MotionContext';
+import { useExamReminders } from '../screens/Notifications/hooks/useExamReminders';
+import { useNotificationDelivery } from '../screens/Notifications/hooks/useNotificationDelivery';
 import { SCREEN_GETTERS, type ScreenName } from './screens';
 import { TabBar } from './TabBar';
 import { TABS_BY_ROLE } from './tabs';
@@ -20,6 +22,8 @@ function TabNavigator() {
     [tabs],
   );
   useAttemptRecovery();
+  useNotificationDelivery();
+  useExamReminders();
 
   return (
     <Tabs.Navigator key={role} screenOptions={{ headerShown: false }} tabBar={renderTabBar}>

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { Schemas } from '../api/types';
 import type { Tone } from '../theme';
 import type { RootParamList } from './types';
@@ -18,5 +19,5 @@ interface MenuItem {
 export const MENU_GROUPS_BY_ROLE: Record<Schemas['Role'], MenuItem[][]> = {
   student: [],
   teacher: [],
-  management: [],
+  management: [[{ screen: 'Planner', title: 'Test planner', icon: CalendarDays, tone: 'info' }]],
 };

@@ -21,6 +21,7 @@ export const TABS_BY_ROLE: Record<Schemas['Role'], TabDefinition[]> = {
     MORE_TAB,
   ],
   teacher: [
+    { screen: 'TeacherHome', label: 'Home', icon: House },
     { screen: 'Exams', label: 'Exams', icon: ClipboardList },
     { screen: 'QuestionBank', label: 'Questions', icon: Library },
     MORE_TAB,

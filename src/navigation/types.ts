@@ -13,6 +13,7 @@ export type TabParamList = {
   QuestionBank: undefined;
   StudentExams: undefined;
   StudentHome: undefined;
+  TeacherHome: undefined;
 };
 
 /** A tab's screen is also a stack screen, for the roles that reach it from More. */
@@ -20,12 +21,16 @@ export type RootParamList = TabParamList & {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   ContactInstitute: undefined;
+  ExamAlerts: { examId: string };
   /** `exam` edits that exam. `initialValues` pre-fills a new one. */
   ExamBuilder: { exam?: Schemas['ExamResponse']; initialValues?: Partial<Schemas['ExamResponse']> };
   ExamDetail: { examId: string };
   ExamPlayer: { attemptId: string };
   ExamPreview: { title: string; paper: Schemas['PreviewRequest'] };
   ExamStart: { examId: string };
+  LatestResult: { examId: string };
+  Notifications: undefined;
+  Planner: undefined;
   /** `question` edits that question. `initialValues` pre-fills a new one. */
   QuestionEditor: {
     question?: Schemas['QuestionResponse'];

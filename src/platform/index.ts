@@ -6,6 +6,7 @@ import type { FileAccess } from './files';
 import type { ImageCache } from './imageCache';
 import type { ImagePicker } from './imagePicker';
 import type { NetworkMonitor } from './network';
+import type { Notifier } from './notifier';
 import type { KeyValueStorage, SecureStorage } from './storage';
 
 /** The device capabilities. Each entry point passes its own implementations to App. */
@@ -18,6 +19,7 @@ export interface PlatformAdapters {
   imageCache: ImageCache;
   imagePicker: ImagePicker;
   network: NetworkMonitor;
+  notifier: Notifier;
   secureStorage: SecureStorage;
   storage: KeyValueStorage;
   supportsNativeAnimation: boolean;

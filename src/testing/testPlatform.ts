@@ -2,6 +2,7 @@ import type { AppStateStatus } from 'react-native';
 import type { PlatformAdapters } from '../platform';
 import type { KeyValueStorage } from '../platform/storage';
 import { Store } from '../utils/Store';
+import { createTestNotifier } from './testNotifier';
 
 export function createMemoryStorage(): KeyValueStorage {
   const items = new Map<string, string>();
@@ -39,6 +40,7 @@ export function createTestPlatform() {
     imageCache: { getLocalUri: jest.fn(async url => `file://${url}`), deleteAll: jest.fn() },
     imagePicker: { pickImage: jest.fn() },
     network: createMonitor(true),
+    notifier: createTestNotifier(),
     secureStorage: {
       readSecret: () => secrets.getItem('secret'),
       writeSecret: secret => secrets.setItem('secret', secret),

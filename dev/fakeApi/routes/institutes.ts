@@ -1,5 +1,5 @@
 import { generateId } from '../../../src/utils/ids';
-import { addRecord, createPage, type FakeServer } from '../FakeServer';
+import { addRecord, createPage, findRecord, type FakeServer } from '../FakeServer';
 import { BATCH } from '../fixtures/people';
 
 export function registerInstituteRoutes(server: FakeServer): void {
@@ -16,4 +16,7 @@ export function registerInstituteRoutes(server: FakeServer): void {
   );
   server.setRoute('get', '/institutes/{id}/classrooms', () => createPage(classrooms));
   server.setRoute('get', '/institutes/{id}/batches', () => createPage(batches));
+  server.setRoute('patch', '/institutes/{id}/batches/{record_id}', ({ path, body }) =>
+    Object.assign(findRecord(batches, path.record_id), body),
+  );
 }

@@ -29,6 +29,7 @@ from chalkline.openapi import write_openapi
 
 # Modules that define a `router`.
 ROUTE_MODULES = (
+    "alerts.routes",
     "attempts.routes",
     "auth.routes",
     "classrooms.routes",
@@ -37,12 +38,16 @@ ROUTE_MODULES = (
     "images.routes",
     "institutes.routes",
     "members.routes",
+    "notifications.routes",
+    "planner.routes",
     "questions.routes",
     "results.routes",
 )
 
 # Modules that register socket events, signal receivers or Celery tasks when imported.
 HANDLER_MODULES = (
+    "alerts.receivers",
+    "alerts.tasks",
     "attempts.events",
     "attempts.tasks",
     "auth.tasks",

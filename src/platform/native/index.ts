@@ -7,6 +7,7 @@ import { files } from './files';
 import { imageCache } from './imageCache';
 import { imagePicker } from './imagePicker';
 import { createNetworkMonitor } from './network';
+import { createNotifier } from './notifier';
 import { secureStorage } from './secureStorage';
 import NativeBootClock from './specs/NativeBootClock';
 
@@ -20,6 +21,7 @@ export function createNativePlatform(apiUrl: string): PlatformAdapters {
     imageCache,
     imagePicker,
     network: createNetworkMonitor(apiUrl),
+    notifier: createNotifier(),
     secureStorage,
     storage: createAsyncStorage('chalkline'),
     supportsNativeAnimation: true,

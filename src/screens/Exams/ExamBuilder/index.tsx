@@ -5,6 +5,7 @@ import { Button, FormScreen, Header, Notice, Row } from '../../../components';
 import { useFeedback } from '../../../context/FeedbackContext';
 import type { ScreenProps } from '../../../navigation/types';
 import { DetailFields } from './components/DetailFields';
+import { FormOverlapNotice } from './components/FormOverlapNotice';
 import { MarkingFields } from './components/MarkingFields';
 import { PaperFields } from './components/PaperFields';
 import { ScheduleFields } from './components/ScheduleFields';
@@ -62,6 +63,7 @@ export function ExamBuilderScreen({ navigation, route }: ScreenProps<'ExamBuilde
       <DetailFields control={control} hasAttempts={hasAttempts} />
       {!hasAttempts && <PaperFields control={control} />}
       <ScheduleFields control={control} hasAttempts={hasAttempts} />
+      <FormOverlapNotice control={control} examId={exam?.id} />
       {!hasAttempts && <MarkingFields control={control} />}
     </FormScreen>
   );

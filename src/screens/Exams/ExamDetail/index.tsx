@@ -7,6 +7,7 @@ import { ExamHero } from './components/ExamHero';
 import { ExamSettings } from './components/ExamSettings';
 import { PublishButton } from './components/PublishButton';
 import { ReleaseNotice } from './components/ReleaseNotice';
+import { ScheduleSection } from './components/ScheduleSection';
 
 export function ExamDetailScreen({ navigation, route }: ScreenProps<'ExamDetail'>) {
   const examQuery = useExam(route.params.examId);
@@ -36,6 +37,7 @@ export function ExamDetailScreen({ navigation, route }: ScreenProps<'ExamDetail'
             <>
               <ExamHero exam={exam} />
               {exam.kind === 'exam' && exam.hasAttempts && <ReleaseNotice examId={exam.id} />}
+              <ScheduleSection exam={exam} />
               <ExamSettings exam={exam} />
               <ExamActions exam={exam} />
             </>

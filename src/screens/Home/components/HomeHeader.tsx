@@ -4,6 +4,7 @@ import { useSession } from '../../../context/MemberContext';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { sizes } from '../../../theme';
+import { NotificationBell } from '../../Notifications/components/NotificationBell';
 
 function getGreeting(hour: number): string {
   if (hour < 12) {
@@ -22,12 +23,15 @@ export function HomeHeader() {
       subtitle={institute.name}
       leading={<Logo size={38} />}
       actions={
-        <Touchable
-          aria-label="Your profile"
-          onPress={() => navigation.navigate('Tabs', { screen: 'More' })}
-        >
-          <Avatar name={member.name} tone="accent" size={sizes.touchTarget} />
-        </Touchable>
+        <>
+          <NotificationBell />
+          <Touchable
+            aria-label="Your profile"
+            onPress={() => navigation.navigate('Tabs', { screen: 'More' })}
+          >
+            <Avatar name={member.name} tone="accent" size={sizes.touchTarget} />
+          </Touchable>
+        </>
       }
     />
   );

@@ -8,6 +8,7 @@ import { useMemberServices, useSession } from '../../../context/MemberContext';
 import { useAction } from '../../../hooks/useAction';
 import { MENU_GROUPS_BY_ROLE } from '../../../navigation/menu';
 import { formatCount } from '../../../utils/text';
+import { NotificationsMenuRow } from '../../Notifications/components/NotificationsMenuRow';
 import { ProfileCard } from './components/ProfileCard';
 
 export function MenuScreen() {
@@ -40,6 +41,7 @@ export function MenuScreen() {
           </RowGroup>
         ))}
         <RowGroup>
+          <NotificationsMenuRow />
           <ListRow
             icon={School}
             title="Contact institute"
