@@ -4,6 +4,8 @@ import { registerAuthRoutes } from './routes/auth';
 import { registerExamRoutes } from './routes/exams';
 import { registerInstituteRoutes } from './routes/institutes';
 import { registerProctoringRoutes } from './routes/proctoring';
+import { registerNotificationRoutes } from './routes/notifications';
+import { registerPlannerRoutes } from './routes/planner';
 import { registerQuestionRoutes } from './routes/questions';
 
 /** The in-memory API of Jest and of the preview's `?api=fake`. It applies none of the server's rules. */
@@ -14,6 +16,8 @@ export function createFakeApi(): FakeServer {
   registerExamRoutes(server);
   registerInstituteRoutes(server);
   registerProctoringRoutes(server);
+  registerNotificationRoutes(server);
+  registerPlannerRoutes(server);
   registerQuestionRoutes(server);
   return server;
 }

@@ -7,6 +7,7 @@ import { imageCache } from './imageCache';
 import { imagePicker } from './imagePicker';
 import { network } from './network';
 import { proctoring } from './proctoring';
+import { notifier } from './notifier';
 import { secureStorage } from './secureStorage';
 
 export const browserPlatform: PlatformAdapters = {
@@ -19,6 +20,7 @@ export const browserPlatform: PlatformAdapters = {
   imagePicker,
   network,
   proctoring,
+  notifier,
   secureStorage,
   storage: createAsyncStorage('chalkline'),
   supportsNativeAnimation: false,

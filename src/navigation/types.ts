@@ -13,6 +13,7 @@ export type TabParamList = {
   QuestionBank: undefined;
   StudentExams: undefined;
   StudentHome: undefined;
+  TeacherHome: undefined;
 };
 
 /** A tab's screen is also a stack screen, for the roles that reach it from More. */
@@ -20,6 +21,7 @@ export type RootParamList = TabParamList & {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   ContactInstitute: undefined;
+  ExamAlerts: { examId: string };
   /** `exam` edits that exam. `initialValues` pre-fills a new one. */
   ExamBuilder: { exam?: Schemas['ExamResponse']; initialValues?: Partial<Schemas['ExamResponse']> };
   ExamDetail: { examId: string };
@@ -28,6 +30,9 @@ export type RootParamList = TabParamList & {
   ExamStart: { examId: string };
   LiveMonitor: { examId: string };
   ProctorReport: { attemptId: string };
+  LatestResult: { examId: string };
+  Notifications: undefined;
+  Planner: undefined;
   /** `question` edits that question. `initialValues` pre-fills a new one. */
   QuestionEditor: {
     question?: Schemas['QuestionResponse'];

@@ -7,6 +7,7 @@ import type { ImageCache } from './imageCache';
 import type { ImagePicker } from './imagePicker';
 import type { NetworkMonitor } from './network';
 import type { ProctoringDevice } from './proctoring';
+import type { Notifier } from './notifier';
 import type { KeyValueStorage, SecureStorage } from './storage';
 
 /** The device capabilities. Each entry point passes its own implementations to App. */
@@ -20,6 +21,7 @@ export interface PlatformAdapters {
   imagePicker: ImagePicker;
   network: NetworkMonitor;
   proctoring: ProctoringDevice;
+  notifier: Notifier;
   secureStorage: SecureStorage;
   storage: KeyValueStorage;
   supportsNativeAnimation: boolean;

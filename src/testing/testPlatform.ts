@@ -3,6 +3,7 @@ import type { PlatformAdapters } from '../platform';
 import type { KeyValueStorage } from '../platform/storage';
 import { Store } from '../utils/Store';
 import { createTestProctoring } from './testProctoring';
+import { createTestNotifier } from './testNotifier';
 
 export function createMemoryStorage(): KeyValueStorage {
   const items = new Map<string, string>();
@@ -41,6 +42,7 @@ export function createTestPlatform() {
     imagePicker: { pickImage: jest.fn() },
     network: createMonitor(true),
     proctoring: createTestProctoring(),
+    notifier: createTestNotifier(),
     secureStorage: {
       readSecret: () => secrets.getItem('secret'),
       writeSecret: secret => secrets.setItem('secret', secret),

@@ -8,6 +8,7 @@ import { imageCache } from './imageCache';
 import { imagePicker } from './imagePicker';
 import { createNetworkMonitor } from './network';
 import { proctoring } from './proctoring';
+import { createNotifier } from './notifier';
 import { secureStorage } from './secureStorage';
 import NativeBootClock from './specs/NativeBootClock';
 
@@ -22,6 +23,7 @@ export function createNativePlatform(apiUrl: string): PlatformAdapters {
     imagePicker,
     network: createNetworkMonitor(apiUrl),
     proctoring,
+    notifier: createNotifier(),
     secureStorage,
     storage: createAsyncStorage('chalkline'),
     supportsNativeAnimation: true,
