@@ -23,6 +23,7 @@ from chalkline.core.limits import MAX_SOCKET_MESSAGE_BYTES, configure_limits
 from chalkline.core.realtime import socketio
 from chalkline.core.request_logging import configure_request_logging
 from chalkline.core.tasks import configure_celery
+from chalkline.core.websocket_limit import limit_websocket_messages
 from chalkline.members.commands import create_institute
 from chalkline.messaging.senders import EmailSender, SmsSender
 from chalkline.openapi import write_openapi
@@ -117,6 +118,7 @@ def create_app(
         max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
         cors_allowed_origins=socket_origins,
     )
+    limit_websocket_messages()
     configure_sockets(app, settings)
     if proxy_count := settings.trusted_proxy_count:
         app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]

@@ -6,11 +6,13 @@ import signal
 import subprocess
 import sys
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing
 from types import SimpleNamespace
 
 import pytest
 import requests
 import socketio
+import websocket
 from sqlalchemy import select, text
 
 from benchmarks.harness.deployment import build_environment, find_free_port
@@ -104,6 +106,17 @@ def test_event_from_one_instance_reaches_a_socket_on_the_other(
 def test_oversized_socket_message_closes_the_connection(student_socket):
     student_socket.emit("answer:save", "x" * (MAX_SOCKET_MESSAGE_BYTES + 1))
     assert wait_until(lambda: not student_socket.connected, TIMEOUT_SECONDS)
+
+
+def test_oversized_socket_message_is_refused_before_it_ends(instances):
+    url = instances[0].url.replace("http", "ws") + "/socket.io/?EIO=4&transport=websocket"
+    with closing(websocket.create_connection(url, timeout=15)) as connection:
+        connection.recv()
+        fragment = "x" * (MAX_SOCKET_MESSAGE_BYTES + 1)
+        connection.send_frame(
+            websocket.ABNF.create_frame(fragment, websocket.ABNF.OPCODE_TEXT, fin=0)
+        )
+        assert connection.recv_frame().opcode == websocket.ABNF.OPCODE_CLOSE
 
 
 def test_production_has_no_dev_route(instances):

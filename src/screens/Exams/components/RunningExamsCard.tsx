@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useExams } from '../../../api/exams';
+import { useMonitorSummary } from '../../../api/proctoring';
 import type { Schemas } from '../../../api/types';
 import { AppText, Button, Column, HeroCard, IconTile, Row } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 
 function RunningExamRow({ exam }: { exam: Schemas['ExamResponse'] }) {
   const navigation = useNavigation();
+  const { data: summary } = useMonitorSummary(exam.id);
   const { formatDateTime } = useFormatters();
   return (
     <Row gap="md">
@@ -17,15 +19,17 @@ function RunningExamRow({ exam }: { exam: Schemas['ExamResponse'] }) {
           {exam.title}
         </AppText>
         <AppText variant="caption" color="onDarkSecondary">
-          Closes {formatDateTime(exam.closesAt)}
+          {summary
+            ? `${summary.writingCount} writing · ${summary.lockedCount} locked`
+            : `Closes ${formatDateTime(exam.closesAt)}`}
         </AppText>
       </Column>
       <Button
-        label="Open"
-        accessibilityLabel={`Open: ${exam.title}`}
+        label="Monitor"
+        accessibilityLabel={`Monitor: ${exam.title}`}
         variant="accent"
         isSmall
-        onPress={() => navigation.navigate('ExamDetail', { examId: exam.id })}
+        onPress={() => navigation.navigate('LiveMonitor', { examId: exam.id })}
       />
     </Row>
   );
