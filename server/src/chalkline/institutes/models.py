@@ -17,6 +17,8 @@ class Institute(Record):
     contact_email: Mapped[str | None]
     contact_phone: Mapped[str | None]
     address: Mapped[str] = mapped_column(default="")
+    upi_id: Mapped[str | None]
+    bank_details: Mapped[str] = mapped_column(default="", server_default="")
 
 
 class Subject(InstituteRecord):

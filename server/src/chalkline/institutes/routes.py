@@ -2,17 +2,23 @@ from chalkline.core.access import ALL_MEMBERS, MANAGEMENT, STAFF, get_actor
 from chalkline.core.pagination import Page, PageQuery
 from chalkline.core.routing import Router
 from chalkline.core.schemas import IdPath
-from chalkline.institutes import service
+from chalkline.institutes import regions, service
 from chalkline.institutes.schemas import (
     InstituteChildPath,
     InstituteResponse,
     InstituteUpdate,
+    RegionalChoices,
     SubjectInput,
     SubjectResponse,
 )
 from chalkline.institutes.service import authorize_institute
 
 router = Router("institutes")
+
+
+@router.get("/institutes/regional-choices", roles=MANAGEMENT)
+def list_regional_choices() -> RegionalChoices:
+    return regions.list_regional_choices()
 
 
 @router.get("/institutes/<uuid:id>", roles=ALL_MEMBERS)

@@ -56,6 +56,8 @@ class InstituteUpdate(RequestModel):
     contact_email: ShortText | None = OMITTED
     contact_phone: ShortText | None = OMITTED
     address: LongText = OMITTED
+    upi_id: ShortText | None = OMITTED
+    bank_details: LongText = OMITTED
 
 
 class InstituteResponse(ResponseModel):
@@ -67,6 +69,19 @@ class InstituteResponse(ResponseModel):
     contact_email: str | None
     contact_phone: str | None
     address: str
+    upi_id: str | None
+    bank_details: str
+
+
+class LabelledValue(ResponseModel):
+    value: str
+    label: str
+
+
+class RegionalChoices(ResponseModel):
+    timezones: list[LabelledValue]
+    currencies: list[LabelledValue]
+    countries: list[LabelledValue]
 
 
 class SubjectInput(RequestModel):

@@ -1,8 +1,12 @@
+import re
+from datetime import date
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
 from chalkline.core.access import Actor
+from chalkline.core.clock import get_current_time
 from chalkline.core.contacts import normalize_email, normalize_phone
 from chalkline.core.database import (
     apply_changes,
@@ -11,10 +15,13 @@ from chalkline.core.database import (
     load_record,
     translate_violations,
 )
-from chalkline.core.errors import ConflictError, NotFoundError
+from chalkline.core.errors import ConflictError, InvalidInputError, NotFoundError
 from chalkline.core.pagination import Page, PageQuery, fetch_page
 from chalkline.institutes.models import Batch, Classroom, Institute, Subject
 from chalkline.institutes.schemas import InstituteUpdate, SubjectInput, SubjectResponse
+from chalkline.institutes.signals import currency_changing
+
+UPI_ID_PATTERN = re.compile(r"[A-Za-z0-9._-]+@[A-Za-z0-9]+(\.ifsc\.npci)?")
 
 
 def authorize_institute(actor: Actor, institute_id: UUID) -> Actor:
@@ -28,9 +35,20 @@ def load_institute(actor: Actor) -> Institute:
     return db.session.get_one(Institute, actor.institute_id)
 
 
+def get_local_date(institute: Institute) -> date:
+    return get_current_time().astimezone(ZoneInfo(institute.timezone)).date()
+
+
 def update_institute(actor: Actor, body: InstituteUpdate) -> Institute:
     institute = load_institute(actor)
+    if body.upi_id and not UPI_ID_PATTERN.fullmatch(body.upi_id):
+        raise InvalidInputError(
+            "invalid_upi_id", f"upiId must be name@handle: upiId={body.upi_id!r}", field="upiId"
+        )
+    if body.currency and body.currency != institute.currency:
+        currency_changing.send(institute)
     apply_changes(institute, body.get_changes())
+    institute.upi_id = institute.upi_id or None
     email, phone = institute.contact_email, institute.contact_phone
     institute.contact_email = normalize_email(email, field="contactEmail") if email else None
     institute.contact_phone = (

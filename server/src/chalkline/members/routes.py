@@ -2,8 +2,15 @@ from chalkline.core.access import MANAGEMENT, get_actor
 from chalkline.core.pagination import Page
 from chalkline.core.routing import Router
 from chalkline.core.schemas import IdPath
-from chalkline.members import service
-from chalkline.members.schemas import MemberCreate, MemberQuery, MemberResponse, MemberUpdate
+from chalkline.members import enrolment, service
+from chalkline.members.schemas import (
+    BatchMove,
+    MemberCounts,
+    MemberCreate,
+    MemberQuery,
+    MemberResponse,
+    MemberUpdate,
+)
 
 router = Router("members")
 
@@ -11,6 +18,16 @@ router = Router("members")
 @router.get("/members", roles=MANAGEMENT)
 def list_members(query: MemberQuery) -> Page[MemberResponse]:
     return service.list_members(get_actor(), query)
+
+
+@router.get("/members/counts", roles=MANAGEMENT)
+def count_members() -> MemberCounts:
+    return enrolment.count_members(get_actor())
+
+
+@router.post("/members/batch-moves", roles=MANAGEMENT)
+def move_students(body: BatchMove) -> None:
+    enrolment.move_students(get_actor(), body)
 
 
 @router.post("/members", roles=MANAGEMENT, status=201)

@@ -33,7 +33,21 @@ class MemberQuery(PageQuery):
     role: Role | None = None
     status: MemberStatus | None = None
     batch_id: UUID | None = None
+    without_batch: bool = False
     search: ShortText = ""
+
+
+class BatchMove(RequestModel):
+    from_batch_id: UUID | None = Field(description="Null moves the students who have no batch.")
+    to_batch_id: UUID
+
+
+class MemberCounts(ResponseModel):
+    """Counts of active members."""
+
+    student_count: int
+    teacher_count: int
+    unassigned_student_count: int
 
 
 class MemberResponse(ResponseModel):

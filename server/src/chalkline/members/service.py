@@ -1,6 +1,7 @@
+import re
 from uuid import UUID, uuid4
 
-from sqlalchemy import Text, delete, exists, func, or_, select
+from sqlalchemy import ColumnElement, Text, delete, exists, func, or_, select
 from sqlalchemy.orm import selectinload
 
 from chalkline.core.access import Actor, Role
@@ -16,6 +17,19 @@ from chalkline.members.models import BatchMember, ClassroomTeacher, Member, Memb
 from chalkline.members.schemas import MemberCreate, MemberQuery, MemberResponse, MemberUpdate
 from chalkline.members.scope import authorize_batches
 
+PHONE_SEARCH_PATTERN = re.compile(r"[+(]*\d[\d ()-]{4,}")
+
+
+def build_search_condition(search: str) -> ColumnElement[bool]:
+    # A number is typed with spaces or a trunk prefix, and stored in E.164.
+    is_phone = PHONE_SEARCH_PATTERN.fullmatch(search)
+    digits = re.sub(r"\D", "", search).removeprefix("0") if is_phone else search
+    return or_(
+        Member.name.icontains(search, autoescape=True),
+        Member.email.contains(search.lower(), autoescape=True),
+        Member.phone.contains(digits, autoescape=True),
+    )
+
 
 def list_members(actor: Actor, query: MemberQuery) -> Page[MemberResponse]:
     statement = (
@@ -29,11 +43,10 @@ def list_members(actor: Actor, query: MemberQuery) -> Page[MemberResponse]:
         statement = statement.where(Member.status == query.status)
     if query.batch_id:
         statement = statement.where(Member.batch_links.any(batch_id=query.batch_id))
+    if query.without_batch:
+        statement = statement.where(~Member.batch_links.any())
     if query.search:
-        columns = (Member.name, Member.email, Member.phone)
-        statement = statement.where(
-            or_(*(column.icontains(query.search, autoescape=True) for column in columns))
-        )
+        statement = statement.where(build_search_condition(query.search))
     return fetch_page(
         statement,
         query,
