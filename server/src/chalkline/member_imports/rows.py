@@ -13,6 +13,8 @@ from chalkline.member_imports.schemas import StudentColumns, StudentImportError,
 from chalkline.tables.reading import TableRow
 
 MAX_VALUE_LENGTH = 200
+# Longer than any valid contact. It bounds the time that validating one cell can take.
+MAX_PARSED_CONTACT_LENGTH = 300
 YIELD_INTERVAL_ROW_COUNT = 100
 BLANK_PLACEHOLDERS = frozenset({"-", "--", "–", "—", "na", "n/a", "n.a.", "nil", "none", "null"})
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?e\+?\d+", re.IGNORECASE)
@@ -97,7 +99,7 @@ class RowParser:
 
 
 def read_contact(row: TableRow, column_index: int | None) -> str:
-    text = TEXT_MARKER_PATTERN.sub("", row.get_cell(column_index))
+    text = TEXT_MARKER_PATTERN.sub("", row.get_cell(column_index)[:MAX_PARSED_CONTACT_LENGTH])
     return "" if text.casefold() in BLANK_PLACEHOLDERS else text
 
 

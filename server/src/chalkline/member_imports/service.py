@@ -1,11 +1,12 @@
 from operator import attrgetter
+from typing import Any
 from uuid import uuid4
 
-from sqlalchemy import Text, any_, insert, literal, select
+from sqlalchemy import Text, any_, func, insert, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from chalkline.core.access import Actor, Role
-from chalkline.core.database import acquire_advisory_lock, db, translate_violations
+from chalkline.core.database import Base, acquire_advisory_lock, db, translate_violations
 from chalkline.core.errors import ConflictError, InvalidInputError
 from chalkline.institutes.models import Batch
 from chalkline.institutes.service import load_institute
@@ -104,11 +105,22 @@ def find_enrolled_contacts(actor: Actor, students: list[StudentImportRow]) -> se
     return enrolled_contacts
 
 
+def insert_rows(model: type[Base], rows: list[dict[str, Any]]) -> None:
+    """Insert `rows` as one array per column, which costs a fraction of one statement per row."""
+    names = list(rows[0])
+    arrays = [
+        func.unnest(literal([row[name] for row in rows], ARRAY(getattr(model, name).type)))
+        for name in names
+    ]
+    db.session.execute(insert(model).from_select(names, select(*arrays)))
+
+
 def insert_students(actor: Actor, students: list[StudentImportRow]) -> None:
     students_by_id = {uuid4(): student for student in students}
     members = [
         {
             "id": member_id,
+            "auth_user_id": uuid4(),
             "institute_id": actor.institute_id,
             "role": Role.STUDENT,
             "name": student.name,
@@ -126,7 +138,6 @@ def insert_students(actor: Actor, students: list[StudentImportRow]) -> None:
         "student_import_conflict", "A contact in file was enrolled during the import; retry"
     )
     with translate_violations({"uq_members_email": conflict, "uq_members_phone": conflict}):
-        # Without render_nulls, rows with and without a phone would go in separate batches.
-        db.session.execute(insert(Member).execution_options(render_nulls=True), members)
+        insert_rows(Member, members)
     if links:
-        db.session.execute(insert(BatchMember), links)
+        insert_rows(BatchMember, links)

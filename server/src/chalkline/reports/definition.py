@@ -111,6 +111,7 @@ def define_totals_chart(
 
 @dataclass(frozen=True)
 class Report:
+    institute_id: UUID
     title: str
     # The singular noun for one row, such as "invoice".
     row_noun: str

@@ -88,21 +88,24 @@ def join_sort_key(report: Report, rows: Statement, key: str | None) -> tuple[Sta
         return rows, func.coalesce(value, date.min, type_=Date)
     if column.type is not ReportValueType.TEXT:
         return rows, cast(func.coalesce(value, LOWEST_NUMBER), Numeric)
-    # COALESCE would keep PostgreSQL from using the index on lower(name).
-    text = value if value is Member.name else func.coalesce(value, "")
-    return rows, func.lower(text, type_=Text)
+    if value is Member.name:
+        # This form lets PostgreSQL read the page in the order of ix_members_name.
+        return rows.where(Member.institute_id == report.institute_id), func.lower(value, type_=Text)
+    return rows, func.lower(func.coalesce(value, ""), type_=Text)
 
 
 def list_rows(report: Report, query: ReportPageQuery) -> Page[ReportRow]:
     """Find the ids of the page's rows first, so that cells are computed for those rows only."""
     columns = choose_columns(report, query.columns)
-    rows, sort_key = join_sort_key(report, filter_rows(report, query), query.sort)
+    matching_rows = filter_rows(report, query)
+    rows, sort_key = join_sort_key(report, matching_rows, query.sort)
     page: Page[UUID] = fetch_page(
         rows.with_only_columns(report.row_id),
         query,
         order_by=[sort_key, report.row_id],
         serialize=lambda row_id: row_id,
         descending=query.descending,
+        count_statement=matching_rows.with_only_columns(func.count()),
     )
     statement = report.rows.with_only_columns(
         report.row_id, Member.id, *map(get_page_value, columns)

@@ -43,6 +43,7 @@ def define_report(institute: Institute) -> Report:
         "Overdue": func.sum(Invoice.balance).filter(is_overdue),
     }
     return Report(
+        institute_id=institute.id,
         title="Fees",
         row_noun="invoice",
         empty_message="Invoices appear here once you create them.",

@@ -100,6 +100,7 @@ def define_report(institute: Institute) -> Report:
         label: func.count().filter(condition) for label, condition in score_filter.choices.values()
     }
     return Report(
+        institute_id=institute.id,
         title="Results",
         row_noun="result",
         empty_message="Results appear here once students submit a test.",

@@ -77,6 +77,7 @@ def define_report(institute: Institute) -> Report:
     )
     enrolled_on = convert_to_local_date(Member.created_at, institute)
     return Report(
+        institute_id=institute.id,
         title="Students",
         row_noun="student",
         empty_message="Students appear here once they are enrolled.",
