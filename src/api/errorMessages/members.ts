@@ -15,4 +15,24 @@ export const memberMessages = {
   duplicate_name: 'That name is already in use.',
   last_manager: 'The institute needs at least one active manager.',
   invalid_term: 'The term must end after it starts.',
+  invalid_upi_id: 'Enter a UPI ID, like institute@bank.',
+  same_batch: 'Choose a different batch.',
+
+  in_use: 'This is still in use, so it can’t be deleted.',
+  in_use_by_attempts: 'This batch has test results, so it can’t be deleted.',
+  in_use_by_batch_members: 'This batch still has students, active or deactivated. Move them first.',
+  in_use_by_batches: 'This classroom still has batches. Move them to another classroom first.',
+  in_use_by_exam_batches: 'Tests are set for this batch, so it can’t be deleted.',
+  in_use_by_exam_questions: 'Published tests use this subject, so it can’t be deleted.',
+  in_use_by_questions:
+    'The question bank has questions in this subject. Move or delete them first.',
+
+  name_required: 'The name is missing.',
+  name_too_long: 'The name is longer than 200 characters.',
+  phone_shortened:
+    'The spreadsheet shortened this number. Format the column as Text and type it again.',
+  student_columns_missing: 'Choose the columns that hold the name, and the email or phone number.',
+  student_import_conflict: 'Someone on this list was enrolled just now. Please import it again.',
+  too_many_students: 'A list can hold up to 5,000 students. Split it into smaller files.',
+  unknown_batch: 'There is no batch with this name. Create it first, or stop using that column.',
 };
