@@ -1,5 +1,7 @@
 """One row for each student's first graded attempt at an exam: the attempt that is ranked."""
 
+from decimal import Decimal
+
 from sqlalchemy import func, select
 from sqlalchemy.orm import aliased
 
@@ -70,8 +72,11 @@ def define_rank(attempts: Statement) -> Lookup:
 
 
 def define_score_filter(max_score: Expression) -> FixedFilter:
-    # Comparing products avoids a division, which is slow for NUMERIC and rounds.
-    is_below = {percent: Attempt.score * 100 < max_score * percent for percent in (20, 40, 60, 80)}
+    # Comparing marks avoids a division for each row, which is slow for NUMERIC and rounds.
+    is_below = {
+        percent: Attempt.score < max_score * (Decimal(percent) / 100)
+        for percent in (20, 40, 60, 80)
+    }
     return FixedFilter(
         "score",
         "Score",
