@@ -3,7 +3,10 @@ import { registerAttemptRoutes } from './routes/attempts';
 import { registerAuthRoutes } from './routes/auth';
 import { registerExamRoutes } from './routes/exams';
 import { registerInstituteRoutes } from './routes/institutes';
+import { registerInvoiceRoutes } from './routes/invoices';
+import { registerMemberRoutes } from './routes/members';
 import { registerQuestionRoutes } from './routes/questions';
+import { registerReportRoutes } from './routes/reports';
 
 /** The in-memory API of Jest and of the preview's `?api=fake`. It applies none of the server's rules. */
 export function createFakeApi(): FakeServer {
@@ -12,6 +15,9 @@ export function createFakeApi(): FakeServer {
   registerAuthRoutes(server);
   registerExamRoutes(server);
   registerInstituteRoutes(server);
+  registerInvoiceRoutes(server);
+  registerMemberRoutes(server);
   registerQuestionRoutes(server);
+  registerReportRoutes(server);
   return server;
 }

@@ -34,10 +34,12 @@ export async function scrollDown(page: Page, distance = 700) {
   await page.mouse.wheel(0, distance);
 }
 
-let emptyInstitute: Institute | undefined;
+// The student has an institute of their own, so that the staff's lists stay empty.
+const emptyInstitutes: { student?: Institute; staff?: Institute } = {};
 
 async function signInEmptyAccount(role: Schemas['Role']): Promise<Account> {
-  emptyInstitute ??= await createInstitute();
+  const audience = role === 'student' ? 'student' : 'staff';
+  const emptyInstitute = (emptyInstitutes[audience] ??= await createInstitute());
   if (role === 'student') {
     return emptyInstitute.createStudent();
   }

@@ -8,7 +8,7 @@ from flask_openapi import OpenAPI
 from chalkline.app import Services, create_app
 from chalkline.config import Settings
 from chalkline.core.realtime import RedisSocketManager
-from dev import outbox
+from dev import card_processor, outbox
 
 
 def list_dev_origins() -> list[str]:
@@ -24,6 +24,7 @@ def create_dev_services(settings: Settings) -> Services:
         socket_manager=RedisSocketManager(settings),
         email_sender=outbox.FakeEmailSender(message_outbox),
         sms_sender=outbox.FakeSmsSender(message_outbox),
+        payment_gateway=card_processor.FakePaymentGateway(),
     )
 
 
@@ -32,5 +33,6 @@ def create_dev_app(settings: Settings, services: Services) -> OpenAPI:
     app.extensions["outbox"] = outbox.Outbox(settings)
     # register_blueprint, unlike register_api, keeps a route out of the OpenAPI document.
     app.register_blueprint(outbox.router.blueprint)
+    app.register_blueprint(card_processor.router.blueprint)
     CORS(app, origins=list_dev_origins(), expose_headers="*", max_age=3600)
     return app

@@ -1,4 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Layers from 'lucide-react-native/icons/layers';
+import Library from 'lucide-react-native/icons/library';
+import Settings from 'lucide-react-native/icons/settings';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { Schemas } from '../api/types';
 import type { Tone } from '../theme';
 import type { RootParamList } from './types';
@@ -16,7 +23,18 @@ interface MenuItem {
 
 /** The groups of rows that each role has under More, above the account rows. */
 export const MENU_GROUPS_BY_ROLE: Record<Schemas['Role'], MenuItem[][]> = {
-  student: [],
+  student: [[{ screen: 'Fees', title: 'Fees', icon: Wallet, tone: 'warning' }]],
   teacher: [],
-  management: [],
+  management: [
+    [
+      { screen: 'Batches', title: 'Batches', icon: Layers, tone: 'info' },
+      { screen: 'Classrooms', title: 'Classrooms', icon: DoorOpen, tone: 'review' },
+      { screen: 'Subjects', title: 'Subjects', icon: BookOpen, tone: 'success' },
+      { screen: 'InstituteSettings', title: 'Institute settings', icon: Settings, tone: 'warning' },
+    ],
+    [
+      { screen: 'Exams', title: 'Exams', icon: ClipboardList, tone: 'info' },
+      { screen: 'QuestionBank', title: 'Questions', icon: Library, tone: 'review' },
+    ],
+  ],
 };

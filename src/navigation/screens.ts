@@ -7,18 +7,33 @@ import { ExamBuilderScreen } from '../screens/Exams/ExamBuilder';
 import { ExamDetailScreen } from '../screens/Exams/ExamDetail';
 import { ExamListScreen } from '../screens/Exams/ExamList';
 import { ExamPreviewScreen } from '../screens/Exams/ExamPreview';
+import { InvoiceDetailScreen } from '../screens/Fees/InvoiceDetail';
+import { InvoiceListScreen } from '../screens/Fees/InvoiceList';
+import { NewInvoiceScreen } from '../screens/Fees/NewInvoice';
+import { ManagementHomeScreen } from '../screens/Home/ManagementHome';
 import { StudentHomeScreen } from '../screens/Home/StudentHome';
 import { ContactInstituteScreen } from '../screens/More/ContactInstitute';
 import { MenuScreen } from '../screens/More/Menu';
 import { SwitchInstituteScreen } from '../screens/More/SwitchInstitute';
+import { MemberDetailScreen } from '../screens/People/MemberDetail';
+import { MemberEditorScreen } from '../screens/People/MemberEditor';
+import { MemberListScreen } from '../screens/People/MemberList';
+import { StudentImportScreen } from '../screens/People/StudentImport';
 import { QuestionBankScreen } from '../screens/Questions/QuestionBank';
 import { QuestionEditorScreen } from '../screens/Questions/QuestionEditor';
+import { ReportViewerScreen } from '../screens/Reports/ReportViewer';
+import { BatchListScreen } from '../screens/Setup/BatchList';
+import { ClassroomListScreen } from '../screens/Setup/ClassroomList';
+import { InstituteSettingsScreen } from '../screens/Setup/InstituteSettings';
+import { SubjectListScreen } from '../screens/Setup/SubjectList';
 import type { RootParamList, ScreenProps } from './types';
 
 export type ScreenName = Exclude<keyof RootParamList, 'Tabs'>;
 
 /** Metro inlines each import at its use, so a screen's module loads when it is first opened. */
 export const SCREEN_GETTERS = {
+  Batches: () => BatchListScreen,
+  Classrooms: () => ClassroomListScreen,
   ContactInstitute: () => ContactInstituteScreen,
   ExamBuilder: () => ExamBuilderScreen,
   ExamDetail: () => ExamDetailScreen,
@@ -26,11 +41,22 @@ export const SCREEN_GETTERS = {
   ExamPreview: () => ExamPreviewScreen,
   Exams: () => ExamListScreen,
   ExamStart: () => ExamStartScreen,
+  Fees: () => InvoiceListScreen,
+  InstituteSettings: () => InstituteSettingsScreen,
+  InvoiceDetail: () => InvoiceDetailScreen,
+  ManagementHome: () => ManagementHomeScreen,
+  MemberDetail: () => MemberDetailScreen,
+  MemberEditor: () => MemberEditorScreen,
   More: () => MenuScreen,
+  NewInvoice: () => NewInvoiceScreen,
+  People: () => MemberListScreen,
   QuestionBank: () => QuestionBankScreen,
   QuestionEditor: () => QuestionEditorScreen,
+  Reports: () => ReportViewerScreen,
   Result: () => ResultScreen,
   StudentExams: () => StudentExamsScreen,
   StudentHome: () => StudentHomeScreen,
+  StudentImport: () => StudentImportScreen,
+  Subjects: () => SubjectListScreen,
   SwitchInstitute: () => SwitchInstituteScreen,
 } satisfies { [Name in ScreenName]: () => ComponentType<ScreenProps<Name>> };

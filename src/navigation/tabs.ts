@@ -1,8 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Library from 'lucide-react-native/icons/library';
+import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { Schemas } from '../api/types';
 import type { TabParamList } from './types';
 
@@ -26,8 +29,10 @@ export const TABS_BY_ROLE: Record<Schemas['Role'], TabDefinition[]> = {
     MORE_TAB,
   ],
   management: [
-    { screen: 'Exams', label: 'Exams', icon: ClipboardList },
-    { screen: 'QuestionBank', label: 'Questions', icon: Library },
+    { screen: 'ManagementHome', label: 'Home', icon: House },
+    { screen: 'People', label: 'People', icon: Users },
+    { screen: 'Fees', label: 'Fees', icon: Wallet },
+    { screen: 'Reports', label: 'Reports', icon: ChartColumn },
     MORE_TAB,
   ],
 };

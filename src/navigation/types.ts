@@ -9,8 +9,14 @@ export type AuthParamList = {
 
 export type TabParamList = {
   Exams: undefined;
+  Fees: { view?: Schemas['InvoiceView'] } | undefined;
+  ManagementHome: undefined;
   More: undefined;
+  /** A null `batchId` lists the students who are in no batch. */
+  People: { role?: Schemas['Role']; batchId?: string | null } | undefined;
   QuestionBank: undefined;
+  /** `filters`, such as ["status:overdue"], replaces the remembered filters of that report. */
+  Reports: { reportKey: string; filters?: string[] } | undefined;
   StudentExams: undefined;
   StudentHome: undefined;
 };
@@ -19,6 +25,8 @@ export type TabParamList = {
 export type RootParamList = TabParamList & {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
+  Batches: undefined;
+  Classrooms: undefined;
   ContactInstitute: undefined;
   /** `exam` edits that exam. `initialValues` pre-fills a new one. */
   ExamBuilder: { exam?: Schemas['ExamResponse']; initialValues?: Partial<Schemas['ExamResponse']> };
@@ -26,12 +34,20 @@ export type RootParamList = TabParamList & {
   ExamPlayer: { attemptId: string };
   ExamPreview: { title: string; paper: Schemas['PreviewRequest'] };
   ExamStart: { examId: string };
+  InstituteSettings: undefined;
+  InvoiceDetail: { invoiceId: string; startsPayment?: boolean };
+  MemberDetail: { memberId: string };
+  /** `member` edits that member. `role` pre-fills a new one. */
+  MemberEditor: { member?: Schemas['MemberResponse']; role?: Schemas['Role'] };
+  NewInvoice: { student?: Schemas['MemberResponse']; batchIds?: string[] };
   /** `question` edits that question. `initialValues` pre-fills a new one. */
   QuestionEditor: {
     question?: Schemas['QuestionResponse'];
     initialValues?: Partial<Schemas['QuestionCreate']>;
   };
   Result: { attemptId: string };
+  StudentImport: undefined;
+  Subjects: undefined;
   SwitchInstitute: undefined;
 };
 

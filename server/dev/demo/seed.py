@@ -1,6 +1,7 @@
 """Fills an empty database with one demo institute."""
 
 from dev.demo.exams import seed_exams
+from dev.demo.fees import seed_fees
 from dev.demo.people import seed_people
 from dev.demo.questions import seed_questions
 
@@ -8,3 +9,4 @@ from dev.demo.questions import seed_questions
 def seed_demo_data() -> None:
     demo = seed_people()
     seed_exams(demo, seed_questions(demo))
+    seed_fees(demo)

@@ -23,6 +23,7 @@ from chalkline.core.limits import MAX_SOCKET_MESSAGE_BYTES, configure_limits
 from chalkline.core.realtime import socketio
 from chalkline.core.request_logging import configure_request_logging
 from chalkline.core.tasks import configure_celery
+from chalkline.invoices.gateway import PaymentGateway
 from chalkline.members.commands import create_institute
 from chalkline.messaging.senders import EmailSender, SmsSender
 from chalkline.openapi import write_openapi
@@ -36,8 +37,11 @@ ROUTE_MODULES = (
     "exams.routes",
     "images.routes",
     "institutes.routes",
+    "invoices.routes",
+    "member_imports.routes",
     "members.routes",
     "questions.routes",
+    "reports.routes",
     "results.routes",
 )
 
@@ -57,6 +61,7 @@ class Services:
     socket_manager: Manager
     email_sender: EmailSender
     sms_sender: SmsSender | None = None
+    payment_gateway: PaymentGateway | None = None
 
 
 def add_security_headers(response: Response) -> Response:

@@ -1,11 +1,12 @@
 """Server settings, read from environment variables and validated at start-up."""
 
+from collections.abc import Callable
 from pathlib import Path
-from typing import Literal, cast
+from typing import Any, Literal, cast
 
 import phonenumbers
 from flask import current_app
-from pydantic import Field, SecretStr, field_validator
+from pydantic import Field, ImportString, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
@@ -38,6 +39,8 @@ class Settings(BaseSettings):
     sms_recipient_field: str = "to"
     sms_text_field: str = "text"
     sms_extra_fields: dict[str, str] = Field(default_factory=dict)
+
+    payment_gateway_factory: ImportString[Callable[[], Any]] | None = None
 
     @field_validator("default_phone_region")
     @classmethod

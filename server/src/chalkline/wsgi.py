@@ -20,10 +20,12 @@ def load_settings() -> Settings:
 
 def create_services(settings: Settings) -> Services:
     sms_url = settings.sms_gateway_url
+    create_gateway = settings.payment_gateway_factory
     return Services(
         socket_manager=RedisSocketManager(settings),
         email_sender=SmtpEmailSender(settings),
         sms_sender=HttpSmsSender(sms_url, settings) if sms_url else None,
+        payment_gateway=create_gateway() if create_gateway else None,
     )
 
 

@@ -1,16 +1,23 @@
 import { AppError } from '../../services/errors';
 import { commonMessages } from './common';
 import { examMessages } from './exams';
+import { invoiceMessages } from './invoices';
 import { memberMessages } from './members';
+import { tableMessages } from './tables';
 
 const MESSAGES_BY_CODE: Record<string, string> = {
   ...commonMessages,
   ...examMessages,
+  ...invoiceMessages,
   ...memberMessages,
+  ...tableMessages,
 };
 
 export function getCodeMessage(code: string): string {
-  return MESSAGES_BY_CODE[code] ?? commonMessages.internal_error;
+  const isInUse = code.startsWith('in_use_by_');
+  return (
+    MESSAGES_BY_CODE[code] ?? (isInUse ? memberMessages.in_use : commonMessages.internal_error)
+  );
 }
 
 /** The text that the user sees for `error`. Technical messages are never shown. */

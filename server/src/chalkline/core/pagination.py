@@ -50,15 +50,16 @@ def fetch_page(
     order_by: Sequence[SQLColumnExpression[Any]],
     serialize: Callable[..., ItemT],
     descending: bool = False,
+    count_statement: Select[int] | None = None,
 ) -> Page[ItemT]:
     """Return one page of `statement`.
 
     The `order_by` columns must be non-null and unique together, so end them with an id.
     `serialize` receives each row's selected columns as positional arguments.
+    `count_statement` replaces the count of `statement` with a cheaper equivalent.
     """
-    total_count = db.session.execute(
-        select(func.count()).select_from(statement.subquery())
-    ).scalar_one()
+    if count_statement is None:
+        count_statement = select(func.count()).select_from(statement.subquery())
 
     keys: list[Label[Any]] = [
         column.label(f"sort_key_{index}") for index, column in enumerate(order_by)
@@ -80,6 +81,8 @@ def fetch_page(
     next_cursor = None
     if len(rows) > query.limit:
         next_cursor = urlsafe_b64encode(to_json(page_rows[-1][-len(keys) :])).decode()
+    is_only_page = not query.cursor and not next_cursor
+    total_count = len(rows) if is_only_page else db.session.execute(count_statement).scalar_one()
     return Page(
         items=[serialize(*row[: -len(keys)]) for row in page_rows],
         next_cursor=next_cursor,

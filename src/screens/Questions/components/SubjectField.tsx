@@ -1,52 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import * as v from 'valibot';
-import { useCreateSubject, useSubjects } from '../../../api/institute';
-import {
-  createChoices,
-  Field,
-  FormSheet,
-  FormTextField,
-  IconButton,
-  Row,
-  SelectField,
-} from '../../../components';
-import { useAppForm } from '../../../hooks/useAppForm';
-import { requireText } from '../../../utils/formSchemas';
-
-const schema = v.object({ name: requireText('Enter the subject’s name.') });
-
-function NewSubjectSheet({
-  onCreated,
-  onClose,
-}: {
-  onCreated(subjectId: string): void;
-  onClose(): void;
-}) {
-  const { control, createSubmitHandler } = useAppForm(schema, { name: '' });
-  const createSubject = useCreateSubject();
-  const addSubject = createSubmitHandler(async ({ name }) => {
-    onCreated((await createSubject.mutateAsync(name)).id);
-    onClose();
-  });
-  return (
-    <FormSheet
-      control={control}
-      title="New subject"
-      submitLabel="Add subject"
-      onSubmit={addSubject}
-      onClose={onClose}
-    >
-      <FormTextField
-        control={control}
-        name="name"
-        label="Subject name"
-        autoCapitalize="words"
-        autoFocus
-      />
-    </FormSheet>
-  );
-}
+import { useSubjects } from '../../../api/institute';
+import { createChoices, Field, IconButton, Row, SelectField } from '../../../components';
+import { SubjectSheet } from '../../Setup/components/SubjectSheet';
 
 interface Props {
   value: string;
@@ -72,7 +28,7 @@ export function SubjectField({ value, error, onChange }: Props) {
         />
         <IconButton icon={Plus} label="New subject" onPress={() => setIsAdding(true)} />
       </Row>
-      {isAdding && <NewSubjectSheet onCreated={onChange} onClose={() => setIsAdding(false)} />}
+      {isAdding && <SubjectSheet onCreated={onChange} onClose={() => setIsAdding(false)} />}
     </Field>
   );
 }
