@@ -3,10 +3,13 @@ import { registerAttemptRoutes } from './routes/attempts';
 import { registerAuthRoutes } from './routes/auth';
 import { registerExamRoutes } from './routes/exams';
 import { registerInstituteRoutes } from './routes/institutes';
-import { registerProctoringRoutes } from './routes/proctoring';
+import { registerInvoiceRoutes } from './routes/invoices';
+import { registerMemberRoutes } from './routes/members';
 import { registerNotificationRoutes } from './routes/notifications';
 import { registerPlannerRoutes } from './routes/planner';
+import { registerProctoringRoutes } from './routes/proctoring';
 import { registerQuestionRoutes } from './routes/questions';
+import { registerReportRoutes } from './routes/reports';
 
 /** The in-memory API of Jest and of the preview's `?api=fake`. It applies none of the server's rules. */
 export function createFakeApi(): FakeServer {
@@ -15,9 +18,12 @@ export function createFakeApi(): FakeServer {
   registerAuthRoutes(server);
   registerExamRoutes(server);
   registerInstituteRoutes(server);
-  registerProctoringRoutes(server);
+  registerInvoiceRoutes(server);
+  registerMemberRoutes(server);
   registerNotificationRoutes(server);
   registerPlannerRoutes(server);
+  registerProctoringRoutes(server);
   registerQuestionRoutes(server);
+  registerReportRoutes(server);
   return server;
 }

@@ -8,24 +8,39 @@ import { ExamBuilderScreen } from '../screens/Exams/ExamBuilder';
 import { ExamDetailScreen } from '../screens/Exams/ExamDetail';
 import { ExamListScreen } from '../screens/Exams/ExamList';
 import { ExamPreviewScreen } from '../screens/Exams/ExamPreview';
+import { InvoiceDetailScreen } from '../screens/Fees/InvoiceDetail';
+import { InvoiceListScreen } from '../screens/Fees/InvoiceList';
+import { NewInvoiceScreen } from '../screens/Fees/NewInvoice';
+import { ManagementHomeScreen } from '../screens/Home/ManagementHome';
 import { StudentHomeScreen } from '../screens/Home/StudentHome';
+import { TeacherHomeScreen } from '../screens/Home/TeacherHome';
 import { LiveMonitorScreen } from '../screens/Monitor/LiveMonitor';
 import { ProctorReportScreen } from '../screens/Monitor/ProctorReport';
-import { TeacherHomeScreen } from '../screens/Home/TeacherHome';
 import { ContactInstituteScreen } from '../screens/More/ContactInstitute';
 import { MenuScreen } from '../screens/More/Menu';
 import { SwitchInstituteScreen } from '../screens/More/SwitchInstitute';
 import { InboxScreen } from '../screens/Notifications/Inbox';
 import { LatestResultScreen } from '../screens/Notifications/LatestResult';
+import { MemberDetailScreen } from '../screens/People/MemberDetail';
+import { MemberEditorScreen } from '../screens/People/MemberEditor';
+import { MemberListScreen } from '../screens/People/MemberList';
+import { StudentImportScreen } from '../screens/People/StudentImport';
 import { PlannerScreen } from '../screens/Planner';
 import { QuestionBankScreen } from '../screens/Questions/QuestionBank';
 import { QuestionEditorScreen } from '../screens/Questions/QuestionEditor';
+import { ReportViewerScreen } from '../screens/Reports/ReportViewer';
+import { BatchListScreen } from '../screens/Setup/BatchList';
+import { ClassroomListScreen } from '../screens/Setup/ClassroomList';
+import { InstituteSettingsScreen } from '../screens/Setup/InstituteSettings';
+import { SubjectListScreen } from '../screens/Setup/SubjectList';
 import type { RootParamList, ScreenProps } from './types';
 
 export type ScreenName = Exclude<keyof RootParamList, 'Tabs'>;
 
 /** Metro inlines each import at its use, so a screen's module loads when it is first opened. */
 export const SCREEN_GETTERS = {
+  Batches: () => BatchListScreen,
+  Classrooms: () => ClassroomListScreen,
   ContactInstitute: () => ContactInstituteScreen,
   ExamAlerts: () => ExamAlertsScreen,
   ExamBuilder: () => ExamBuilderScreen,
@@ -34,17 +49,28 @@ export const SCREEN_GETTERS = {
   ExamPreview: () => ExamPreviewScreen,
   Exams: () => ExamListScreen,
   ExamStart: () => ExamStartScreen,
-  LiveMonitor: () => LiveMonitorScreen,
-  More: () => MenuScreen,
-  ProctorReport: () => ProctorReportScreen,
+  Fees: () => InvoiceListScreen,
+  InstituteSettings: () => InstituteSettingsScreen,
+  InvoiceDetail: () => InvoiceDetailScreen,
   LatestResult: () => LatestResultScreen,
+  LiveMonitor: () => LiveMonitorScreen,
+  ManagementHome: () => ManagementHomeScreen,
+  MemberDetail: () => MemberDetailScreen,
+  MemberEditor: () => MemberEditorScreen,
+  More: () => MenuScreen,
+  NewInvoice: () => NewInvoiceScreen,
   Notifications: () => InboxScreen,
+  People: () => MemberListScreen,
   Planner: () => PlannerScreen,
+  ProctorReport: () => ProctorReportScreen,
   QuestionBank: () => QuestionBankScreen,
   QuestionEditor: () => QuestionEditorScreen,
+  Reports: () => ReportViewerScreen,
   Result: () => ResultScreen,
   StudentExams: () => StudentExamsScreen,
   StudentHome: () => StudentHomeScreen,
+  StudentImport: () => StudentImportScreen,
+  Subjects: () => SubjectListScreen,
   SwitchInstitute: () => SwitchInstituteScreen,
   TeacherHome: () => TeacherHomeScreen,
 } satisfies { [Name in ScreenName]: () => ComponentType<ScreenProps<Name>> };
