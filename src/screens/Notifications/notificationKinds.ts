@@ -8,6 +8,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { ASSIGNED_EXAMS_KEY, RESULTS_KEY } from '../../api/attempts';
+import { INVOICES_KEY } from '../../api/invoices';
 import type { Schemas } from '../../api/types';
 import type { RootParamList } from '../../navigation/types';
 import type { Tone } from '../../theme';
@@ -41,7 +42,12 @@ const DEFINITIONS_BY_KIND: Record<string, KindDefinition> = {
   result_changed: { icon: Scale, tone: 'warning', ...RESULT_TARGET },
   doubt_answered: { icon: MessageCircle, tone: 'review', queryKeys: [] },
   class_starting: { icon: Radio, tone: 'danger', queryKeys: [] },
-  payment_confirmed: { icon: Wallet, tone: 'success', queryKeys: [] },
+  payment_confirmed: {
+    icon: Wallet,
+    tone: 'success',
+    getRoute: invoiceId => ({ name: 'InvoiceDetail', params: { invoiceId } }),
+    queryKeys: [INVOICES_KEY],
+  },
 } satisfies Record<Schemas['NotificationKind'], KindDefinition>;
 
 /** `kind` may come from a server that is newer than this app. */

@@ -14,7 +14,7 @@ from chalkline.invoices.models import (
     PaymentIntent,
     PaymentMethod,
 )
-from chalkline.invoices.signals import payment_confirmed, payment_failed
+from chalkline.invoices.receipts import announce_payment
 
 
 def require_unpaid(invoice: Invoice) -> None:
@@ -47,7 +47,6 @@ def supersede_checkout(invoice: Invoice) -> None:
 def fail_intent(invoice: Invoice, intent: PaymentIntent) -> None:
     intent.status = IntentStatus.FAILED
     invoice.status = InvoiceStatus.FAILED
-    payment_failed.send(invoice, intent=intent)
 
 
 def allocate_receipt_number(invoice: Invoice) -> int:
@@ -87,4 +86,4 @@ def append_payment(invoice: Invoice, payment: Payment, intent: PaymentIntent | N
     invoice.paid_amount = paid_amount
     invoice.payment_ref = payment.reference or None
     db.session.flush()
-    payment_confirmed.send(invoice, payment=payment)
+    announce_payment(invoice, payment)
