@@ -1,15 +1,12 @@
 from dataclasses import replace
-from datetime import UTC, datetime
 
 import flask_migrate
 import pytest
 import time_machine
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import text
 
-from chalkline.core.database import Base, db
-from dev.databases import delete_redis_keys, reset_storage
-from tests.support.app import app, run_in_app, services, settings
+from dev.databases import reset_storage
+from tests.support.app import START_TIME, app, delete_all_data, run_in_app, services, settings
 from tests.support.exams import AttemptClient, publish_exam
 from tests.support.institutes import InstituteFixture
 
@@ -25,17 +22,13 @@ def migrated_database():
 
 @pytest.fixture(autouse=True)
 def empty_database(migrated_database):
-    deletions = [f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables)]
-    with app.app_context():
-        db.session.execute(text("DO $$ BEGIN " + "; ".join(deletions) + "; END $$"))
-        db.session.commit()
-    delete_redis_keys(settings)
+    delete_all_data()
 
 
 @pytest.fixture(autouse=True)
 def clock():
-    """Freezes time at 10:00 on 15 January 2030 in Asia/Kolkata. Advance it with clock.shift()."""
-    with time_machine.travel(datetime(2030, 1, 15, 4, 30, tzinfo=UTC), tick=False) as traveller:
+    """Freezes time at START_TIME. Advance it with clock.shift()."""
+    with time_machine.travel(START_TIME, tick=False) as traveller:
         yield traveller
 
 

@@ -42,6 +42,10 @@ class DemoInstitute:
     students_by_batch_id: dict[UUID, list[Actor]]
 
 
+def load_demo_accounts() -> dict[str, dict[str, str]]:
+    return {account["role"]: account for account in json.loads(ACCOUNTS_PATH.read_text())}
+
+
 def get_local_time(day_offset: int, hour: int) -> datetime:
     """Return `hour` o'clock in the institute's time zone, `day_offset` days from today."""
     day = get_current_time().astimezone(ZoneInfo(TIMEZONE)) + timedelta(days=day_offset)
@@ -96,7 +100,7 @@ def seed_student(manager: Actor, index: int, batch_id: UUID) -> Actor:
 
 
 def seed_people() -> DemoInstitute:
-    accounts = {account["role"]: account for account in json.loads(ACCOUNTS_PATH.read_text())}
+    accounts = load_demo_accounts()
     year = get_current_time().year
     with time_machine.travel(timedelta(days=-70)):
         manager = seed_institute(accounts["management"])

@@ -23,7 +23,8 @@ from tests.support.app import app, fetch_rows, settings, wait_until
 
 TIMEOUT_SECONDS = 60
 SELECT_LOCK_WAITS = text(
-    "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    "SELECT pid FROM pg_stat_activity"
+    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
 )
 
 

@@ -3,12 +3,18 @@
 import os
 import time
 from dataclasses import replace
+from datetime import UTC, datetime
 
 from socketio import Manager
+from sqlalchemy import text
 
-from chalkline.core.database import db
+from chalkline.core.database import Base, db
 from dev.app import create_dev_app, create_dev_services
+from dev.databases import delete_redis_keys
 from dev.settings import load_dev_settings
+
+# 10:00 in Asia/Kolkata.
+START_TIME = datetime(2030, 1, 15, 4, 30, tzinfo=UTC)
 
 settings = load_dev_settings(f"_test_{os.environ.get('PYTEST_XDIST_WORKER', 'main')}")
 # Flask-SocketIO's test client needs the in-process manager.
@@ -26,6 +32,14 @@ def run_in_app(function, *args, **kwargs):
 def fetch_rows(statement):
     with app.app_context():
         return db.session.execute(statement).all()
+
+
+def delete_all_data():
+    deletions = [f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables)]
+    with app.app_context():
+        db.session.execute(text("DO $$ BEGIN " + "; ".join(deletions) + "; END $$"))
+        db.session.commit()
+    delete_redis_keys(settings)
 
 
 def wait_until(get_value, timeout_seconds=5):
