@@ -65,6 +65,20 @@ def test_chunk_of_the_wrong_size_or_index_is_refused(upload, index):
     assert read_error(upload.send_chunk(index, b"short")) == (422, "invalid_chunk")
 
 
+def test_last_chunk_of_two_gibibytes_ends_the_file(institute):
+    upload = UploadClient(institute, sizeBytes=2**31)
+    chunk_bytes = upload.fetch_content()["chunkSizeBytes"]
+    read_json(upload.send_chunk(2**31 // chunk_bytes - 1, bytes(chunk_bytes)))
+    assert upload.get_file_path().stat().st_size == 2**31
+
+
+def test_chunk_over_the_body_limit_is_refused(upload):
+    assert read_error(upload.send_chunk(0, bytes(3 * CHUNK_SIZE_BYTES))) == (
+        413,
+        "payload_too_large",
+    )
+
+
 def test_ready_file_cannot_be_overwritten(institute):
     response = upload_content(institute).send_chunk(0, bytes(len(VIDEO)))
     assert read_error(response) == (409, "upload_complete")

@@ -34,7 +34,7 @@ class UploadClient:
     def __init__(self, institute, data=VIDEO, **fields):
         self.teacher = institute.teacher
         self.data = data
-        self.id = read_json(post_content(institute, sizeBytes=len(data), **fields))["id"]
+        self.id = read_json(post_content(institute, **{"sizeBytes": len(data)} | fields))["id"]
         self.path = f"/content/{self.id}"
 
     def send_chunk(self, index, data=None):

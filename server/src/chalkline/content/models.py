@@ -15,7 +15,10 @@ from chalkline.members.models import Member
 
 MAX_FILE_BYTES = 2048 * MEBIBYTE
 MAX_IMAGE_BYTES = 50 * MEBIBYTE
+# A smaller chunk loses less to a dropped connection; a larger one needs fewer requests.
 CHUNK_SIZE_BYTES = 4 * MEBIBYTE
+LARGE_CHUNK_SIZE_BYTES = 8 * MEBIBYTE
+LARGE_FILE_BYTES = 512 * MEBIBYTE
 
 
 class ContentKind(StrEnum):

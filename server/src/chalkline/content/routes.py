@@ -1,11 +1,12 @@
 import errno
-from io import BytesIO
+from io import BufferedReader, BytesIO, RawIOBase
+from typing import cast
 
 from flask import Response, request, send_file
 
 from chalkline.content import library, service, storage, uploads
 from chalkline.content.loaders import load_content
-from chalkline.content.models import CHUNK_SIZE_BYTES, ContentKind, ContentStatus
+from chalkline.content.models import LARGE_CHUNK_SIZE_BYTES, ContentKind, ContentStatus
 from chalkline.content.schemas import (
     ChunkPath,
     ChunkUpload,
@@ -58,11 +59,20 @@ def delete_content(path: IdPath) -> None:
 
 
 @router.put(
-    "/content/<uuid:id>/chunks/<int:index>", roles=STAFF, max_body_bytes=CHUNK_SIZE_BYTES + MEBIBYTE
+    "/content/<uuid:id>/chunks/<int:index>",
+    roles=STAFF,
+    max_body_bytes=LARGE_CHUNK_SIZE_BYTES + MEBIBYTE,
 )
 def upload_chunk(path: ChunkPath, form: ChunkUpload) -> UploadState:
     content = uploads.save_chunk(get_actor(), path.id, path.index, form.chunk.stream)
     return UploadState.model_validate(content)
+
+
+@router.blueprint.before_request
+def buffer_chunk_body() -> None:
+    """gunicorn reads 1 MiB ahead, and would copy it again for each of Werkzeug's 64 KiB reads."""
+    if request.endpoint == "content.upload_chunk":
+        request.stream = BufferedReader(cast(RawIOBase, request.stream), MEBIBYTE)
 
 
 @router.blueprint.errorhandler(OSError)

@@ -2,6 +2,7 @@
 
 import os
 import shutil
+import sys
 from collections.abc import Callable
 from pathlib import Path
 from typing import IO, TypeVar, cast
@@ -43,6 +44,9 @@ def write_chunk(path: Path, offset: int, stream: IO[bytes]) -> None:
         file.flush()
         # An acknowledged chunk is never sent again, so it must survive a power failure.
         os.fsync(file.fileno())
+        if sys.platform == "linux":
+            # A large upload would otherwise evict the lectures being streamed from the page cache.
+            os.posix_fadvise(file.fileno(), 0, 0, os.POSIX_FADV_DONTNEED)
 
 
 def delete_files(storage_key: UUID) -> None:

@@ -12,6 +12,9 @@ from chalkline.content import storage
 from chalkline.content.loaders import load_content
 from chalkline.content.media import MediaFormat, detect_format
 from chalkline.content.models import (
+    CHUNK_SIZE_BYTES,
+    LARGE_CHUNK_SIZE_BYTES,
+    LARGE_FILE_BYTES,
     MAX_FILE_BYTES,
     MAX_IMAGE_BYTES,
     Content,
@@ -45,6 +48,8 @@ def start_upload(content: Content, file_name: str | None, size_bytes: int | None
         )
     content.file_name = file_name
     content.size_bytes = size_bytes
+    is_large = size_bytes >= LARGE_FILE_BYTES
+    content.chunk_size_bytes = LARGE_CHUNK_SIZE_BYTES if is_large else CHUNK_SIZE_BYTES
     mark_uploading(content)
 
 
