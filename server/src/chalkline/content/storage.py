@@ -18,6 +18,9 @@ from chalkline.core.database import run_after_commit
 from chalkline.core.limits import MEBIBYTE
 
 STREAM_BLOCK_BYTES = 256 * 1024
+# Freeing a block this large raises glibc's trim threshold, so request buffers are then reused.
+# With 1 MiB blocks, page faults nearly double the CPU time of an upload.
+WRITE_BLOCK_BYTES = 4 * MEBIBYTE
 
 ResultT = TypeVar("ResultT")
 
@@ -40,7 +43,7 @@ def write_chunk(path: Path, offset: int, stream: IO[bytes]) -> None:
     path.touch()
     with path.open("r+b") as file:
         file.seek(offset)
-        shutil.copyfileobj(stream, file, MEBIBYTE)
+        shutil.copyfileobj(stream, file, WRITE_BLOCK_BYTES)
         file.flush()
         # An acknowledged chunk is never sent again, so it must survive a power failure.
         os.fsync(file.fileno())
