@@ -1,6 +1,7 @@
 import { FakeServer } from './FakeServer';
 import { registerAttemptRoutes } from './routes/attempts';
 import { registerAuthRoutes } from './routes/auth';
+import { registerContentRoutes } from './routes/content';
 import { registerExamRoutes } from './routes/exams';
 import { registerInstituteRoutes } from './routes/institutes';
 import { registerQuestionRoutes } from './routes/questions';
@@ -10,6 +11,7 @@ export function createFakeApi(): FakeServer {
   const server = new FakeServer();
   registerAttemptRoutes(server);
   registerAuthRoutes(server);
+  registerContentRoutes(server);
   registerExamRoutes(server);
   registerInstituteRoutes(server);
   registerQuestionRoutes(server);

@@ -5,6 +5,8 @@ import { DateTimePicker } from './DateTimePicker';
 import { files } from './files';
 import { imageCache } from './imageCache';
 import { imagePicker } from './imagePicker';
+import { mediaFiles } from './mediaFiles';
+import { MediaPlayer } from './MediaPlayer';
 import { network } from './network';
 import { secureStorage } from './secureStorage';
 
@@ -16,6 +18,8 @@ export const browserPlatform: PlatformAdapters = {
   hideSplashScreen: async () => {},
   imageCache,
   imagePicker,
+  mediaFiles,
+  MediaPlayer,
   network,
   secureStorage,
   storage: createAsyncStorage('chalkline'),

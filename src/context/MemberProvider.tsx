@@ -9,6 +9,7 @@ import { createPersistOptions, createQueryClient } from '../services/queryCache'
 import type { Session } from '../services/SessionManager';
 import { useAppServices, type AppServices } from './AppContext';
 import { ConnectionProvider } from './ConnectionProvider';
+import { ContentProvider } from './ContentProvider';
 import { MemberContext, SessionContext } from './MemberContext';
 
 function createMemberServices(
@@ -68,7 +69,9 @@ export function MemberProvider({ session, children }: PropsWithChildren<{ sessio
           persistOptions={services.persistOptions}
           onSuccess={() => services.queryClient.invalidateQueries({ refetchType: 'none' })}
         >
-          {isQueueRestored && <ConnectionProvider>{children}</ConnectionProvider>}
+          <ContentProvider>
+            {isQueueRestored && <ConnectionProvider>{children}</ConnectionProvider>}
+          </ContentProvider>
         </PersistQueryClientProvider>
       </MemberContext>
     </SessionContext>

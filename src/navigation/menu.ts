@@ -1,4 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import Download from 'lucide-react-native/icons/download';
 import type { Schemas } from '../api/types';
 import type { Tone } from '../theme';
 import type { RootParamList } from './types';
@@ -14,9 +16,16 @@ interface MenuItem {
   tone?: Tone;
 }
 
+const CONTENT_ITEM: MenuItem = {
+  screen: 'ContentList',
+  title: 'Content',
+  icon: CirclePlay,
+  tone: 'info',
+};
+
 /** The groups of rows that each role has under More, above the account rows. */
 export const MENU_GROUPS_BY_ROLE: Record<Schemas['Role'], MenuItem[][]> = {
-  student: [],
-  teacher: [],
-  management: [],
+  student: [[{ screen: 'Downloads', title: 'Downloads', icon: Download, tone: 'info' }]],
+  teacher: [[CONTENT_ITEM]],
+  management: [[CONTENT_ITEM]],
 };

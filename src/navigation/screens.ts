@@ -3,6 +3,11 @@ import { ExamPlayerScreen } from '../screens/Attempts/ExamPlayer';
 import { ExamStartScreen } from '../screens/Attempts/ExamStart';
 import { ResultScreen } from '../screens/Attempts/Result';
 import { StudentExamsScreen } from '../screens/Attempts/StudentExams';
+import { ContentEditorScreen } from '../screens/Content/ContentEditor';
+import { ContentListScreen } from '../screens/Content/ContentList';
+import { ContentPlayerScreen } from '../screens/Content/ContentPlayer';
+import { DownloadsScreen } from '../screens/Content/Downloads';
+import { StudentContentScreen } from '../screens/Content/StudentContent';
 import { ExamBuilderScreen } from '../screens/Exams/ExamBuilder';
 import { ExamDetailScreen } from '../screens/Exams/ExamDetail';
 import { ExamListScreen } from '../screens/Exams/ExamList';
@@ -20,6 +25,10 @@ export type ScreenName = Exclude<keyof RootParamList, 'Tabs'>;
 /** Metro inlines each import at its use, so a screen's module loads when it is first opened. */
 export const SCREEN_GETTERS = {
   ContactInstitute: () => ContactInstituteScreen,
+  ContentEditor: () => ContentEditorScreen,
+  ContentList: () => ContentListScreen,
+  ContentPlayer: () => ContentPlayerScreen,
+  Downloads: () => DownloadsScreen,
   ExamBuilder: () => ExamBuilderScreen,
   ExamDetail: () => ExamDetailScreen,
   ExamPlayer: () => ExamPlayerScreen,
@@ -30,6 +39,7 @@ export const SCREEN_GETTERS = {
   QuestionBank: () => QuestionBankScreen,
   QuestionEditor: () => QuestionEditorScreen,
   Result: () => ResultScreen,
+  StudentContent: () => StudentContentScreen,
   StudentExams: () => StudentExamsScreen,
   StudentHome: () => StudentHomeScreen,
   SwitchInstitute: () => SwitchInstituteScreen,

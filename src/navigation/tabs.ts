@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -18,6 +19,7 @@ export const TABS_BY_ROLE: Record<Schemas['Role'], TabDefinition[]> = {
   student: [
     { screen: 'StudentHome', label: 'Home', icon: House },
     { screen: 'StudentExams', label: 'Tests', icon: ClipboardList },
+    { screen: 'StudentContent', label: 'Lectures', icon: CirclePlay },
     MORE_TAB,
   ],
   teacher: [

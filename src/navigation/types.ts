@@ -11,6 +11,7 @@ export type TabParamList = {
   Exams: undefined;
   More: undefined;
   QuestionBank: undefined;
+  StudentContent: undefined;
   StudentExams: undefined;
   StudentHome: undefined;
 };
@@ -20,6 +21,11 @@ export type RootParamList = TabParamList & {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   ContactInstitute: undefined;
+  /** `contentId` edits that item. Without it, the editor creates one. */
+  ContentEditor: { contentId?: string };
+  ContentList: undefined;
+  ContentPlayer: { contentId: string };
+  Downloads: undefined;
   /** `exam` edits that exam. `initialValues` pre-fills a new one. */
   ExamBuilder: { exam?: Schemas['ExamResponse']; initialValues?: Partial<Schemas['ExamResponse']> };
   ExamDetail: { examId: string };

@@ -5,6 +5,8 @@ import type { DateTimePickerProps } from './dateTimePicker';
 import type { FileAccess } from './files';
 import type { ImageCache } from './imageCache';
 import type { ImagePicker } from './imagePicker';
+import type { MediaFiles } from './mediaFiles';
+import type { MediaPlayerProps } from './mediaPlayer';
 import type { NetworkMonitor } from './network';
 import type { KeyValueStorage, SecureStorage } from './storage';
 
@@ -17,6 +19,8 @@ export interface PlatformAdapters {
   hideSplashScreen(): Promise<void>;
   imageCache: ImageCache;
   imagePicker: ImagePicker;
+  mediaFiles: MediaFiles;
+  MediaPlayer: ComponentType<MediaPlayerProps>;
   network: NetworkMonitor;
   secureStorage: SecureStorage;
   storage: KeyValueStorage;

@@ -2,6 +2,7 @@ import type { AppStateStatus } from 'react-native';
 import type { PlatformAdapters } from '../platform';
 import type { KeyValueStorage } from '../platform/storage';
 import { Store } from '../utils/Store';
+import { createFakeMediaFiles, createFakeMediaPlayer } from './fakeMedia';
 
 export function createMemoryStorage(): KeyValueStorage {
   const items = new Map<string, string>();
@@ -38,6 +39,8 @@ export function createTestPlatform() {
     hideSplashScreen: jest.fn(),
     imageCache: { getLocalUri: jest.fn(async url => `file://${url}`), deleteAll: jest.fn() },
     imagePicker: { pickImage: jest.fn() },
+    mediaFiles: createFakeMediaFiles(),
+    MediaPlayer: createFakeMediaPlayer(),
     network: createMonitor(true),
     secureStorage: {
       readSecret: () => secrets.getItem('secret'),

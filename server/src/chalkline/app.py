@@ -32,6 +32,7 @@ ROUTE_MODULES = (
     "attempts.routes",
     "auth.routes",
     "classrooms.routes",
+    "content.routes",
     "core.health",
     "exams.routes",
     "images.routes",
@@ -46,6 +47,7 @@ HANDLER_MODULES = (
     "attempts.events",
     "attempts.tasks",
     "auth.tasks",
+    "content.tasks",
     "results.tasks",
 )
 

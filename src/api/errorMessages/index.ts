@@ -1,10 +1,12 @@
 import { AppError } from '../../services/errors';
 import { commonMessages } from './common';
+import { contentMessages } from './content';
 import { examMessages } from './exams';
 import { memberMessages } from './members';
 
 const MESSAGES_BY_CODE: Record<string, string> = {
   ...commonMessages,
+  ...contentMessages,
   ...examMessages,
   ...memberMessages,
 };

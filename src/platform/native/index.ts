@@ -6,6 +6,8 @@ import { DateTimePicker } from './DateTimePicker';
 import { files } from './files';
 import { imageCache } from './imageCache';
 import { imagePicker } from './imagePicker';
+import { mediaFiles } from './mediaFiles';
+import { MediaPlayer } from './MediaPlayer';
 import { createNetworkMonitor } from './network';
 import { secureStorage } from './secureStorage';
 import NativeBootClock from './specs/NativeBootClock';
@@ -19,6 +21,8 @@ export function createNativePlatform(apiUrl: string): PlatformAdapters {
     hideSplashScreen: () => BootSplash.hide({ fade: true }),
     imageCache,
     imagePicker,
+    mediaFiles,
+    MediaPlayer,
     network: createNetworkMonitor(apiUrl),
     secureStorage,
     storage: createAsyncStorage('chalkline'),
