@@ -5,6 +5,8 @@ import { DateTimePicker } from './DateTimePicker';
 import { files } from './files';
 import { imageCache } from './imageCache';
 import { imagePicker } from './imagePicker';
+import { mediaFiles } from './mediaFiles';
+import { MediaPlayer } from './MediaPlayer';
 import { network } from './network';
 import { proctoring } from './proctoring';
 import { notifier } from './notifier';
@@ -18,6 +20,8 @@ export const browserPlatform: PlatformAdapters = {
   hideSplashScreen: async () => {},
   imageCache,
   imagePicker,
+  mediaFiles,
+  MediaPlayer,
   network,
   proctoring,
   notifier,

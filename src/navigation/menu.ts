@@ -1,8 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import DoorOpen from 'lucide-react-native/icons/door-open';
+import Download from 'lucide-react-native/icons/download';
 import Layers from 'lucide-react-native/icons/layers';
 import Library from 'lucide-react-native/icons/library';
 import Settings from 'lucide-react-native/icons/settings';
@@ -22,10 +24,22 @@ interface MenuItem {
   tone?: Tone;
 }
 
+const CONTENT_ITEM: MenuItem = {
+  screen: 'ContentList',
+  title: 'Content',
+  icon: CirclePlay,
+  tone: 'info',
+};
+
 /** The groups of rows that each role has under More, above the account rows. */
 export const MENU_GROUPS_BY_ROLE: Record<Schemas['Role'], MenuItem[][]> = {
-  student: [[{ screen: 'Fees', title: 'Fees', icon: Wallet, tone: 'warning' }]],
-  teacher: [],
+  student: [
+    [
+      { screen: 'Fees', title: 'Fees', icon: Wallet, tone: 'warning' },
+      { screen: 'Downloads', title: 'Downloads', icon: Download, tone: 'info' },
+    ],
+  ],
+  teacher: [[CONTENT_ITEM]],
   management: [
     [
       { screen: 'Batches', title: 'Batches', icon: Layers, tone: 'info' },
@@ -37,6 +51,7 @@ export const MENU_GROUPS_BY_ROLE: Record<Schemas['Role'], MenuItem[][]> = {
       { screen: 'Planner', title: 'Test planner', icon: CalendarDays, tone: 'info' },
       { screen: 'Exams', title: 'Exams', icon: ClipboardList, tone: 'info' },
       { screen: 'QuestionBank', title: 'Questions', icon: Library, tone: 'review' },
+      CONTENT_ITEM,
     ],
   ],
 };

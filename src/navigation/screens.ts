@@ -3,6 +3,11 @@ import { ExamPlayerScreen } from '../screens/Attempts/ExamPlayer';
 import { ExamStartScreen } from '../screens/Attempts/ExamStart';
 import { ResultScreen } from '../screens/Attempts/Result';
 import { StudentExamsScreen } from '../screens/Attempts/StudentExams';
+import { ContentEditorScreen } from '../screens/Content/ContentEditor';
+import { ContentListScreen } from '../screens/Content/ContentList';
+import { ContentPlayerScreen } from '../screens/Content/ContentPlayer';
+import { DownloadsScreen } from '../screens/Content/Downloads';
+import { StudentContentScreen } from '../screens/Content/StudentContent';
 import { ExamAlertsScreen } from '../screens/Exams/ExamAlerts';
 import { ExamBuilderScreen } from '../screens/Exams/ExamBuilder';
 import { ExamDetailScreen } from '../screens/Exams/ExamDetail';
@@ -42,6 +47,10 @@ export const SCREEN_GETTERS = {
   Batches: () => BatchListScreen,
   Classrooms: () => ClassroomListScreen,
   ContactInstitute: () => ContactInstituteScreen,
+  ContentEditor: () => ContentEditorScreen,
+  ContentList: () => ContentListScreen,
+  ContentPlayer: () => ContentPlayerScreen,
+  Downloads: () => DownloadsScreen,
   ExamAlerts: () => ExamAlertsScreen,
   ExamBuilder: () => ExamBuilderScreen,
   ExamDetail: () => ExamDetailScreen,
@@ -67,6 +76,7 @@ export const SCREEN_GETTERS = {
   QuestionEditor: () => QuestionEditorScreen,
   Reports: () => ReportViewerScreen,
   Result: () => ResultScreen,
+  StudentContent: () => StudentContentScreen,
   StudentExams: () => StudentExamsScreen,
   StudentHome: () => StudentHomeScreen,
   StudentImport: () => StudentImportScreen,

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -21,6 +22,7 @@ export const TABS_BY_ROLE: Record<Schemas['Role'], TabDefinition[]> = {
   student: [
     { screen: 'StudentHome', label: 'Home', icon: House },
     { screen: 'StudentExams', label: 'Tests', icon: ClipboardList },
+    { screen: 'StudentContent', label: 'Lectures', icon: CirclePlay },
     MORE_TAB,
   ],
   teacher: [

@@ -17,6 +17,7 @@ export type TabParamList = {
   QuestionBank: undefined;
   /** `filters`, such as ["status:overdue"], replaces the remembered filters of that report. */
   Reports: { reportKey: string; filters?: string[] } | undefined;
+  StudentContent: undefined;
   StudentExams: undefined;
   StudentHome: undefined;
   TeacherHome: undefined;
@@ -30,6 +31,11 @@ export type RootParamList = TabParamList & {
   Classrooms: undefined;
   ContactInstitute: undefined;
   ExamAlerts: { examId: string };
+  /** `contentId` edits that item. Without it, the editor creates one. */
+  ContentEditor: { contentId?: string };
+  ContentList: undefined;
+  ContentPlayer: { contentId: string };
+  Downloads: undefined;
   /** `exam` edits that exam. `initialValues` pre-fills a new one. */
   ExamBuilder: { exam?: Schemas['ExamResponse']; initialValues?: Partial<Schemas['ExamResponse']> };
   ExamDetail: { examId: string };

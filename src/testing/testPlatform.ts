@@ -4,6 +4,7 @@ import type { KeyValueStorage } from '../platform/storage';
 import { Store } from '../utils/Store';
 import { createTestProctoring } from './testProctoring';
 import { createTestNotifier } from './testNotifier';
+import { createFakeMediaFiles, createFakeMediaPlayer } from './fakeMedia';
 
 export function createMemoryStorage(): KeyValueStorage {
   const items = new Map<string, string>();
@@ -40,6 +41,8 @@ export function createTestPlatform() {
     hideSplashScreen: jest.fn(),
     imageCache: { getLocalUri: jest.fn(async url => `file://${url}`), deleteAll: jest.fn() },
     imagePicker: { pickImage: jest.fn() },
+    mediaFiles: createFakeMediaFiles(),
+    MediaPlayer: createFakeMediaPlayer(),
     network: createMonitor(true),
     proctoring: createTestProctoring(),
     notifier: createTestNotifier(),

@@ -1,5 +1,6 @@
 """Fills an empty database with one demo institute."""
 
+from dev.demo.content import seed_content
 from dev.demo.exams import seed_exams
 from dev.demo.fees import seed_fees
 from dev.demo.notifications import seed_delivery_history
@@ -14,3 +15,4 @@ def seed_demo_data() -> None:
     seed_running_exam(demo)
     seed_delivery_history()
     seed_fees(demo)
+    seed_content(demo)

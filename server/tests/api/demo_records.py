@@ -23,6 +23,7 @@ ID_QUERIES = {
     "image": "SELECT id FROM images WHERE NOT is_private",
     "proctorImage": "SELECT id FROM images WHERE is_private",
     "notification": "SELECT id FROM notifications WHERE member_id = :member",
+    "content": "SELECT id FROM content WHERE batch_id = :batch AND kind = 'video'",
     "invoice": "SELECT id FROM invoices WHERE member_id = :member AND status = 'paid'",
     "payment": "SELECT id FROM payments WHERE invoice_id = :invoice",
     "transfer": "SELECT id FROM payment_intents",

@@ -1,5 +1,6 @@
 import { AppError } from '../../services/errors';
 import { commonMessages } from './common';
+import { contentMessages } from './content';
 import { examMessages } from './exams';
 import { invoiceMessages } from './invoices';
 import { memberMessages } from './members';
@@ -7,6 +8,7 @@ import { tableMessages } from './tables';
 
 const MESSAGES_BY_CODE: Record<string, string> = {
   ...commonMessages,
+  ...contentMessages,
   ...examMessages,
   ...invoiceMessages,
   ...memberMessages,

@@ -6,6 +6,8 @@ import { DateTimePicker } from './DateTimePicker';
 import { files } from './files';
 import { imageCache } from './imageCache';
 import { imagePicker } from './imagePicker';
+import { mediaFiles } from './mediaFiles';
+import { MediaPlayer } from './MediaPlayer';
 import { createNetworkMonitor } from './network';
 import { proctoring } from './proctoring';
 import { createNotifier } from './notifier';
@@ -21,6 +23,8 @@ export function createNativePlatform(apiUrl: string): PlatformAdapters {
     hideSplashScreen: () => BootSplash.hide({ fade: true }),
     imageCache,
     imagePicker,
+    mediaFiles,
+    MediaPlayer,
     network: createNetworkMonitor(apiUrl),
     proctoring,
     notifier: createNotifier(),

@@ -1,6 +1,7 @@
 import { Row } from '../../../components';
 import { TodayExamsSection } from '../../Attempts/components/TodayExamsSection';
 import { FeeBalanceTile } from '../../Fees/components/FeeBalanceTile';
+import { NewContentSection } from '../../Content/components/NewContentSection';
 import { HomeScreen } from '../components/HomeScreen';
 
 export function StudentHomeScreen() {
@@ -10,6 +11,7 @@ export function StudentHomeScreen() {
       <Row gap="md" align="stretch">
         <FeeBalanceTile />
       </Row>
+      <NewContentSection />
     </HomeScreen>
   );
 }
