@@ -15,8 +15,8 @@ export interface ByteRange {
 export interface MediaFiles {
   /** Keeps a picked file at `path`, where it outlives the picker's temporary access. */
   importFile(path: string, file: LocalFile): Promise<void>;
-  /** The slice is valid until the same file is sliced again. */
-  sliceFile(path: string, range: ByteRange): Promise<LocalFile>;
+  /** The slice is valid until the same file is sliced again with the same `slotIndex`. */
+  sliceFile(path: string, range: ByteRange, slotIndex: number): Promise<LocalFile>;
   /** Downloads `range` and appends it. Resolves to false, appending nothing, unless all arrived. */
   appendRange(
     path: string,

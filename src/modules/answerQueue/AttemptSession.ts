@@ -24,7 +24,7 @@ import {
   removeEvent,
   type PendingEvent,
 } from './proctorEvents';
-import { RetryLoop } from './RetryLoop';
+import { RetryLoop } from '../../utils/RetryLoop';
 
 export interface AttemptDependencies {
   clock: ServerClock;

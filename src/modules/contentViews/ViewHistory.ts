@@ -4,7 +4,7 @@ import type { ApiClient } from '../../services/apiClient';
 import { hasErrorCode } from '../../services/errors';
 import type { ServerClock } from '../../services/ServerClock';
 import { PersistedRecords } from '../../utils/PersistedRecords';
-import { RetryLoop } from '../answerQueue/RetryLoop';
+import { RetryLoop } from '../../utils/RetryLoop';
 
 type View = Schemas['ContentViewResponse'];
 

@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '../../platform/storage';
 import type { ApiClient } from '../../services/apiClient';
 import { ApiError, AppError, ConnectionError } from '../../services/errors';
 import { PersistedRecords } from '../../utils/PersistedRecords';
-import { RetryLoop } from '../answerQueue/RetryLoop';
+import { RetryLoop } from '../../utils/RetryLoop';
 
 export interface Transfer {
   /** The content's id. */

@@ -6,6 +6,7 @@ import {
   type TransferDependencies,
   type TransferRun,
 } from '../transfers/TransferQueue';
+import { sendChunks, type ChunkRequest } from './sendChunks';
 
 const SOURCE_FILE_NAME = 'source';
 
@@ -63,12 +64,8 @@ export class UploadManager extends TransferQueue<UploadDependencies> {
   private async sendFile(id: string, run: TransferRun): Promise<void> {
     const { api } = this.dependencies;
     const options = { path: { id }, signal: run.signal };
-    let state: Schemas['UploadState'] = await api.get('/content/{id}', options);
-    run.reportProgress(state.uploadedBytes);
-    while (state.nextChunkIndex !== null) {
-      state = await this.sendChunk(id, state.nextChunkIndex, state, run);
-      run.reportProgress(state.uploadedBytes);
-    }
+    const state = await api.get('/content/{id}', options);
+    await sendChunks(state, request => this.sendChunk(id, request, run.signal), run.reportProgress);
     const { failureCode } = await api.post('/content/{id}/complete', options);
     if (failureCode) {
       throw new AppError(failureCode, `The server refused the file: id=${id}`);
@@ -77,21 +74,22 @@ export class UploadManager extends TransferQueue<UploadDependencies> {
 
   private async sendChunk(
     id: string,
-    index: number,
-    { chunkSizeBytes, sizeBytes, uploadedBytes }: Schemas['UploadState'],
-    { signal, reportProgress }: TransferRun,
+    { index, range, slotIndex, onProgress }: ChunkRequest,
+    signal: AbortSignal,
   ) {
     const { api, files, mediaFiles } = this.dependencies;
-    const start = index * chunkSizeBytes;
-    const range = { start, end: Math.min(start + chunkSizeBytes, sizeBytes) };
-    const chunk = await mediaFiles.sliceFile(this.getFilePath(id, SOURCE_FILE_NAME), range);
+    const chunk = await mediaFiles.sliceFile(
+      this.getFilePath(id, SOURCE_FILE_NAME),
+      range,
+      slotIndex,
+    );
     const body = new FormData();
     await files.appendToForm(body, 'chunk', chunk);
     return api.put('/content/{id}/chunks/{index}', {
       path: { id, index },
       body,
       signal,
-      onUploadProgress: ratio => reportProgress(uploadedBytes + ratio * chunk.sizeBytes),
+      onUploadProgress: onProgress,
     });
   }
 }

@@ -79,7 +79,7 @@ test('importFile rejects when keepLocalCopy resolves with an error', async () =>
 });
 
 test('sliceFile returns the URI of a file that holds the range', async () => {
-  const slice = await mediaFiles.sliceFile('item/source', { start: 4, end: 8 });
+  const slice = await mediaFiles.sliceFile('item/source', { start: 4, end: 8 }, 0);
   const slicePath = slice.uri.replace('file://', '');
   expect(BlobUtil.fs.slice).toHaveBeenCalledWith('/documents/media/item/source', slicePath, 4, 8);
 });

@@ -71,8 +71,8 @@ export const mediaFiles: MediaFiles = {
     await RNFS.moveFile(decodeURI(copy.localUri), resolvePath(path));
   },
 
-  async sliceFile(path, { start, end }) {
-    const slicePath = resolvePath(`${path}.slice`);
+  async sliceFile(path, { start, end }, slotIndex) {
+    const slicePath = resolvePath(`${path}.slice${slotIndex}`);
     await BlobUtil.fs.slice(resolvePath(path), slicePath, start, end);
     return {
       uri: `file://${slicePath}`,

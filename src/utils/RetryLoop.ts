@@ -1,4 +1,4 @@
-import { calculateRetryDelay } from '../../utils/backoff';
+import { calculateRetryDelay } from './backoff';
 
 /** Runs `step` until `hasWork` is false: one call at a time, with backoff after a failure. */
 export class RetryLoop {
