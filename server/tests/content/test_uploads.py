@@ -1,10 +1,12 @@
 import errno
 from datetime import timedelta
 from hashlib import sha256
+from io import BytesIO
 from random import Random
 from unittest.mock import patch
 
 import pytest
+from PIL import ExifTags, Image
 
 from chalkline.content import tasks
 from chalkline.content.models import CHUNK_SIZE_BYTES
@@ -146,6 +148,13 @@ def test_wrong_format_fails_the_upload(institute, kind, data):
 def test_media_type_ignores_the_file_name(institute, student, kind, data, expected_type):
     upload = upload_content(institute, data, kind=kind, fileName="../page.html")
     assert student.get(f"{upload.path}/file").mimetype == expected_type
+
+
+def test_picture_is_served_without_its_location(institute, student):
+    exif = Image.Exif()
+    exif[ExifTags.Base.GPSInfo] = {ExifTags.GPS.GPSLatitudeRef: "N"}
+    upload = upload_content(institute, build_image_file(exif=exif)[0].read(), kind="image")
+    assert dict(Image.open(BytesIO(student.get(f"{upload.path}/file").data)).getexif()) == {}
 
 
 def test_restart_keeps_the_details_for_another_file(upload, teacher):

@@ -6,7 +6,7 @@ from typing import NamedTuple
 import av
 from av.container import InputContainer
 from av.stream import Disposition
-from PIL import Image
+from PIL import ExifTags, Image
 
 from chalkline.content.models import ContentKind
 from chalkline.core.errors import InvalidInputError
@@ -77,6 +77,13 @@ def detect_image_format(path: Path) -> MediaFormat:
         # Phone cameras write MPO, which is a JPEG followed by further frames.
         name = "jpeg" if picture.format == "MPO" else str(picture.format).lower()
     return MediaFormat(f"image/{name}", name)
+
+
+def remove_location(path: Path) -> bytes | None:
+    """Return the picture as WebP without metadata, or None if it does not record a location."""
+    with Image.open(path) as picture:
+        has_location = bool(picture.getexif().get_ifd(ExifTags.IFD.GPSInfo))
+    return encode_image(load_picture(path)).data if has_location else None
 
 
 def detect_format(path: Path, kind: ContentKind) -> MediaFormat | None:

@@ -3,31 +3,23 @@
 import os
 import shutil
 import sys
-from collections.abc import Callable
 from pathlib import Path
-from typing import IO, TypeVar, cast
+from typing import IO, cast
 from uuid import UUID
 
 from flask import Response, request
-from gevent import get_hub
 from werkzeug.utils import send_file
 from werkzeug.wsgi import FileWrapper
 
 from chalkline.config import get_settings
 from chalkline.core.database import run_after_commit
 from chalkline.core.limits import MEBIBYTE
+from chalkline.core.threads import run_in_thread
 
 STREAM_BLOCK_BYTES = 256 * 1024
 # Freeing a block this large raises glibc's trim threshold, so request buffers are then reused.
 # With 1 MiB blocks, page faults nearly double the CPU time of an upload.
 WRITE_BLOCK_BYTES = 4 * MEBIBYTE
-
-ResultT = TypeVar("ResultT")
-
-
-def run_in_thread(function: Callable[[], ResultT]) -> ResultT:
-    """`function` runs without the application context."""
-    return cast(ResultT, get_hub().threadpool.apply(function))
 
 
 def get_file_path(storage_key: UUID) -> Path:

@@ -3,6 +3,7 @@
 import os
 from datetime import timedelta
 from http import HTTPStatus
+from io import BytesIO
 from typing import IO
 from uuid import UUID, uuid4
 
@@ -10,7 +11,7 @@ from sqlalchemy import select
 
 from chalkline.content import storage
 from chalkline.content.loaders import load_content
-from chalkline.content.media import MediaFormat, detect_format
+from chalkline.content.media import MediaFormat, detect_format, remove_location
 from chalkline.content.models import (
     CHUNK_SIZE_BYTES,
     LARGE_CHUNK_SIZE_BYTES,
@@ -26,6 +27,7 @@ from chalkline.core.access import Actor
 from chalkline.core.clock import get_current_time
 from chalkline.core.database import db
 from chalkline.core.errors import ApiError, ConflictError, InvalidInputError, NotFoundError
+from chalkline.core.threads import run_in_thread
 
 UPLOAD_LIFETIME = timedelta(days=7)
 
@@ -64,7 +66,7 @@ def save_chunk(actor: Actor, content_id: UUID, index: int, stream: IO[bytes]) ->
     stream.seek(0)
     path = storage.get_file_path(content.storage_key)
     offset = index * content.chunk_size_bytes
-    storage.run_in_thread(lambda: storage.write_chunk(path, offset, stream))
+    run_in_thread(storage.write_chunk, path, offset, stream)
 
     lock_upload(content)
     if content.status is not ContentStatus.READY:
@@ -86,13 +88,21 @@ def complete_upload(actor: Actor, content_id: UUID) -> Content:
 
     path, kind = storage.get_file_path(content.storage_key), content.kind
     has_expected_size = path.exists() and path.stat().st_size == content.size_bytes
-    media_format = storage.run_in_thread(lambda: detect_format(path, kind))
+    media_format = run_in_thread(detect_format, path, kind)
+    is_picture = media_format is not None and kind is ContentKind.IMAGE
+    replacement = run_in_thread(remove_location, path) if is_picture else None
 
     lock_upload(content)
+    if content.expires_at is None:
+        # A concurrent request has completed the upload.
+        return content
     if not has_expected_size:
         discard_upload(content, UploadFailureCode.MISSING_CHUNK)
     elif media_format is None:
         discard_upload(content, UploadFailureCode.INVALID_MEDIA)
+    elif replacement:
+        replace_file(content, replacement)
+        mark_ready(content, MediaFormat("image/webp", "webp"))
     else:
         mark_ready(content, media_format)
     db.session.commit()
@@ -142,6 +152,13 @@ def lock_upload(content: Content) -> None:
     if db.session.scalar(statement.execution_options(populate_existing=True)) is None:
         storage.delete_files(content.storage_key)
         raise NotFoundError("Upload", content.id)
+
+
+def replace_file(content: Content, data: bytes) -> None:
+    storage.delete_files_after_commit(content.storage_key)
+    content.storage_key = uuid4()
+    content.size_bytes = len(data)
+    storage.write_chunk(storage.get_file_path(content.storage_key), 0, BytesIO(data))
 
 
 def mark_uploading(content: Content) -> None:
