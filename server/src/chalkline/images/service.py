@@ -43,9 +43,9 @@ def store_image(
 
 def upload_image(actor: Actor, stream: IO[bytes]) -> Image:
     is_private = actor.role is Role.STUDENT
-    picture = run_in_thread(decode_image, stream)
+    image_format = PRIVATE_IMAGE_FORMAT if is_private else "WEBP"
     image = store_image(
-        run_in_thread(encode_image, picture, PRIVATE_IMAGE_FORMAT if is_private else "WEBP"),
+        run_in_thread(lambda: encode_image(decode_image(stream), image_format)),
         institute_id=actor.institute_id,
         uploaded_by=actor.member_id,
         is_private=is_private,
