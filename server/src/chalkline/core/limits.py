@@ -52,6 +52,8 @@ def configure_limits(app: Flask, settings: Settings) -> None:
         RATELIMIT_STORAGE_OPTIONS={"socket_timeout": 0.5, "socket_connect_timeout": 0.5},
         RATELIMIT_KEY_PREFIX=settings.redis_prefix,
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
+        # Only the first request to time out switches to the fallback. Those in flight would fail.
+        RATELIMIT_SWALLOW_ERRORS=True,
     )
     limiter.init_app(app)
 

@@ -54,6 +54,13 @@ class Question(QuestionContent, InstituteRecord):
         CheckConstraint("marks > 0 AND negative >= 0", name="marks_sign"),
         Index("ix_questions_recency", "institute_id", "created_at", "id"),
         Index("ix_questions_topic", "subject_id", "topic", "institute_id"),
+        Index(
+            "ix_questions_search",
+            "text",
+            "topic",
+            postgresql_using="gin",
+            postgresql_ops={"text": "gin_trgm_ops", "topic": "gin_trgm_ops"},
+        ),
     )
 
     source: Mapped[QuestionSource]

@@ -1,0 +1,17 @@
+"""Index question search."""
+
+from alembic import op
+
+revision = "0009"
+down_revision = "0005"
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.create_index(
+        "ix_questions_search",
+        "questions",
+        ["text", "topic"],
+        postgresql_using="gin",
+        postgresql_ops={"text": "gin_trgm_ops", "topic": "gin_trgm_ops"},
+    )
