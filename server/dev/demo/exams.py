@@ -3,16 +3,17 @@
 from datetime import datetime, timedelta
 from random import Random
 from typing import Any
+from uuid import uuid4
 
 import time_machine
-from sqlalchemy import insert
+from sqlalchemy import insert, update
 
 from chalkline.attempts.grading import grade_attempts
 from chalkline.attempts.models import Answer
 from chalkline.attempts.starting import build_attempt
 from chalkline.core.clock import get_current_time
 from chalkline.core.database import db
-from chalkline.exams.models import Exam, ExamKind
+from chalkline.exams.models import Exam, ExamKind, ExamQuestion
 from chalkline.exams.schemas import ExamCreate
 from chalkline.exams.service import create_exam, publish_exam
 from chalkline.questions.models import Question, QuestionType
@@ -21,6 +22,9 @@ from dev.demo.people import DemoInstitute, get_local_time
 
 # The probability that the demo student answers correctly, in each past exam.
 DEMO_STUDENT_ABILITIES = (0.5, 0.6, 0.55, 0.68, 0.66, 0.78)
+
+# The latest past exam has a wrong key for this question, which students then dispute.
+MISKEYED_QUESTION_PREFIX = "A car starts from rest"
 
 generator = Random(7)
 
@@ -87,13 +91,31 @@ def sample_mock_questions(bank: dict[str, list[Question]]) -> list[Question]:
     return [question for subject in bank.values() for question in generator.sample(subject, 10)]
 
 
+def store_wrong_key(exam: Exam, question: Question) -> None:
+    db.session.execute(
+        update(ExamQuestion)
+        .filter_by(exam_id=exam.id, question_id=question.id)
+        .values(correct=[question.options[-1]["id"]])
+    )
+    exam.paper_version = uuid4()
+
+
 def seed_past_exams(demo: DemoInstitute, bank: dict[str, list[Question]]) -> None:
+    [miskeyed] = [
+        item for item in bank["Physics"] if item.text.startswith(MISKEYED_QUESTION_PREFIX)
+    ]
     for index, ability in enumerate(DEMO_STUDENT_ABILITIES):
         opens_at = get_local_time(7 * index - 41, 10)
         questions = sample_mock_questions(bank)
+        is_latest = index == len(DEMO_STUDENT_ABILITIES) - 1
+        if is_latest and miskeyed not in questions:
+            subject_ids = [question.subject_id for question in questions]
+            questions[subject_ids.index(miskeyed.subject_id)] = miskeyed
         with time_machine.travel(opens_at.timestamp() + 60) as clock:
             exam = create_demo_exam(demo, f"JEE Main Mock {index + 1}", questions, opens_at)
             publish_exam(demo.teacher, exam.id)
+            if is_latest:
+                store_wrong_key(exam, miskeyed)
             simulate_attempts(demo, exam, questions, ability)
             clock.move_to(exam.closes_at.timestamp() + 1)
             release_exam_if_due(exam)

@@ -28,7 +28,7 @@ from chalkline.core.access import Actor
 from chalkline.core.database import db
 from chalkline.core.errors import NotFoundError
 from chalkline.core.pagination import Page, fetch_page
-from chalkline.exams.models import Exam, ExamBatch, ExamQuestion, ExamStatus
+from chalkline.exams.models import MAX_SCORE_SUM, Exam, ExamBatch, ExamQuestion, ExamStatus
 from chalkline.exams.schemas import ExamSummary
 from chalkline.exams.service import build_status_condition
 from chalkline.members.models import Member
@@ -124,7 +124,7 @@ def describe_exams(actor: Actor, exams: Sequence[ExamSummary]) -> list[AssignedE
         select(
             ExamQuestion.exam_id,
             func.count().label("question_count"),
-            func.sum(marks).label("max_score"),
+            MAX_SCORE_SUM.label("max_score"),
             case((func.min(marks) == func.max(marks), func.min(marks))).label("marks"),
             case((func.min(negative) == func.max(negative), func.min(negative))).label("negative"),
             func.bool_or(is_partial).label("has_partial_marking"),

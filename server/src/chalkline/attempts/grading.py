@@ -23,9 +23,11 @@ SELECT_ANSWER_VALUES = select(Answer.question_id, Answer.values).where(
 
 def calculate_score(paper: Paper, attempt: Attempt) -> Decimal:
     answers = db.session.execute(SELECT_ANSWER_VALUES, {"attempt_id": attempt.id}).all()
+    values_by_question_id = dict(answers)
+    # A question without an answer row is marked too, because a regrade can give it full marks.
     return sum_marks(
-        mark_answer(paper.questions_by_id[question_id].content, values)
-        for question_id, values in answers
+        mark_answer(question.content, values_by_question_id.get(question_id, ()))
+        for question_id, question in paper.questions_by_id.items()
     )
 
 

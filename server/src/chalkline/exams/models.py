@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, Uuid
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, Uuid, case, func
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -22,6 +22,13 @@ class ExamStatus(StrEnum):
     SCHEDULED = "scheduled"
     OPEN = "open"
     CLOSED = "closed"
+
+
+class Adjustment(StrEnum):
+    """How a regraded question is marked instead of by its key."""
+
+    FULL_MARKS = "full_marks"
+    DROPPED = "dropped"
 
 
 class ExamBatch(Base):
@@ -46,6 +53,13 @@ class ExamQuestion(QuestionContent, Base):
     position: Mapped[int]
     # Set at release.
     mean_time_ms: Mapped[int | None]
+    adjustment: Mapped[Adjustment | None]
+
+
+# Paper.max_score as an SQL aggregate over one exam's questions.
+MAX_SCORE_SUM = func.sum(
+    case((ExamQuestion.adjustment == Adjustment.DROPPED, Decimal(0)), else_=ExamQuestion.marks)
+)
 
 
 class Exam(InstituteRecord):

@@ -11,17 +11,26 @@ from sqlalchemy import select
 
 from chalkline.core.database import db
 from chalkline.exams.models import ExamQuestion
-from chalkline.exams.schemas import StudentQuestion
+from chalkline.exams.schemas import ExamQuestionContent, StaffQuestion, StudentQuestion
 from chalkline.exams.shuffle import shuffle_items
 from chalkline.institutes.models import Subject
-from chalkline.questions.schemas import QuestionContentResponse
 
 
 @dataclass(frozen=True)
 class PaperQuestion:
     index: int
-    content: QuestionContentResponse
+    content: ExamQuestionContent
     student_view: StudentQuestion
+
+    @property
+    def staff_view(self) -> StaffQuestion:
+        return StaffQuestion(
+            **dict(self.student_view),
+            number=self.index + 1,
+            correct=self.content.correct,
+            tolerance=self.content.tolerance,
+            adjustment=self.content.adjustment,
+        )
 
     def shuffle_options(self, seed: int) -> StudentQuestion:
         options = self.content.options
@@ -39,7 +48,7 @@ class Paper:
 
     @cached_property
     def max_score(self) -> Decimal:
-        return sum((item.content.marks for item in self.questions_by_id.values()), Decimal(0))
+        return sum((item.content.max_score for item in self.questions_by_id.values()), Decimal(0))
 
     def create_order(self, seed: int, *, shuffle_questions: bool) -> list[UUID]:
         question_ids = list(self.questions_by_id)
@@ -64,7 +73,7 @@ def build_paper(copies: Sequence[ExamQuestion]) -> Paper:
     subject_names = dict(db.session.execute(subjects).all())
     questions_by_id = {}
     for copy in copies:
-        content = QuestionContentResponse.model_validate(copy)
+        content = ExamQuestionContent.model_validate(copy)
         student_view = StudentQuestion(
             id=copy.question_id, subject_name=subject_names[copy.subject_id], **content.model_dump()
         )

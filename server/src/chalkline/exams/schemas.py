@@ -1,4 +1,5 @@
 from datetime import datetime
+from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
@@ -14,9 +15,15 @@ from chalkline.core.schemas import (
     ShortText,
     Timestamp,
 )
-from chalkline.exams.models import ExamKind, ExamStatus
+from chalkline.exams.models import Adjustment, ExamKind, ExamStatus
 from chalkline.questions.models import QuestionType
-from chalkline.questions.schemas import MAX_SELECTION_SIZE, NegativeMarks, PositiveMarks
+from chalkline.questions.schemas import (
+    MAX_SELECTION_SIZE,
+    NegativeMarks,
+    PlainDecimal,
+    PositiveMarks,
+    QuestionContentResponse,
+)
 
 
 def remove_duplicates(ids: list[UUID]) -> list[UUID]:
@@ -130,6 +137,23 @@ class StudentQuestion(ResponseModel):
     marks: Marks
     negative: Marks
     partial: bool
+
+
+class StaffQuestion(StudentQuestion):
+    """An exam's question with its key. The options are in the exam's order."""
+
+    number: int
+    correct: list[str]
+    tolerance: PlainDecimal | None
+    adjustment: Adjustment | None
+
+
+class ExamQuestionContent(QuestionContentResponse):
+    adjustment: Adjustment | None = None
+
+    @property
+    def max_score(self) -> Decimal:
+        return Decimal(0) if self.adjustment is Adjustment.DROPPED else self.marks
 
 
 class PreviewResponse(ResponseModel):

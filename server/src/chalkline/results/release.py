@@ -10,13 +10,16 @@ from chalkline.core.access import Actor
 from chalkline.core.clock import get_current_time
 from chalkline.core.database import db
 from chalkline.core.errors import ConflictError
-from chalkline.exams.models import Exam, ExamQuestion, ExamStatus
+from chalkline.exams.models import Exam, ExamKind, ExamQuestion, ExamStatus
 from chalkline.exams.service import build_status_condition, load_exam
 from chalkline.exams.signals import exam_released
 from chalkline.results.schemas import ReleaseStatus
 
 # Time for a teacher to readmit a student whose attempt is locked or was abandoned.
 READMIT_WINDOW = timedelta(minutes=15)
+
+# Exam.shows_solutions as an SQL condition.
+SHOWS_SOLUTIONS = or_(Exam.kind == ExamKind.PRACTICE, Exam.released_at.is_not(None))
 
 SELECT_RELEASE_INPUTS = select(
     func.max(Attempt.deadline).filter(Attempt.status == AttemptStatus.IN_PROGRESS),

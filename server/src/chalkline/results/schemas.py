@@ -43,6 +43,7 @@ class BatchStanding(ResponseModel):
 class AttemptResult(BatchStanding):
     attempt_id: UUID
     attempt_number: int
+    student_name: str | None = Field(description="Null in a student's own result.")
     exam: ExamSummary
     started_at: datetime
     score: Marks

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
 
-from chalkline.attempts.marking import Mark, Outcome, mark_answer, sum_marks
+from chalkline.attempts.marking import ANSWERED_OUTCOMES, Mark, Outcome, mark_answer, sum_marks
 from chalkline.attempts.models import Attempt
 from chalkline.attempts.service import load_answers, load_current_attempt
 from chalkline.core.access import Actor, Role
@@ -14,6 +14,7 @@ from chalkline.core.errors import ConflictError
 from chalkline.exams.models import ExamQuestion
 from chalkline.exams.paper import Paper, PaperQuestion, load_paper
 from chalkline.exams.schemas import ExamSummary
+from chalkline.members.models import Member
 from chalkline.results.release import release_exam_if_due
 from chalkline.results.schemas import AttemptResult, BatchStanding, ResultQuestion, SubjectScore
 
@@ -43,17 +44,19 @@ def get_result(actor: Actor, attempt_id: UUID) -> AttemptResult:
         raise ConflictError("attempt_not_graded", f"Attempt has no result: status={attempt.status}")
     exam = attempt.exam
     release_status = release_exam_if_due(exam)
-    shows_solutions = exam.shows_solutions or actor.role is not Role.STUDENT
+    is_staff = actor.role is not Role.STUDENT
+    shows_solutions = exam.shows_solutions or is_staff
 
     paper = load_paper(exam.id, exam.paper_version)
     marked = mark_questions(attempt, paper)
     marks = [item.mark for item in marked.values()]
-    answered_count = sum(mark.outcome is not Outcome.SKIPPED for mark in marks)
+    answered_count = sum(mark.outcome in ANSWERED_OUTCOMES for mark in marks)
     correct_count = sum(mark.outcome is Outcome.CORRECT for mark in marks)
     return AttemptResult(
         **dict(get_batch_standing(attempt)),
         attempt_id=attempt.id,
         attempt_number=attempt.number,
+        student_name=db.session.get_one(Member, attempt.member_id).name if is_staff else None,
         exam=ExamSummary.model_validate(exam),
         started_at=attempt.started_at,
         score=attempt.score,
@@ -106,7 +109,7 @@ def sum_scores_by_subject(marked: Sequence[MarkedQuestion]) -> list[SubjectScore
             subject_id=subject_id,
             name=items[0].question.student_view.subject_name,
             score=sum_marks(item.mark for item in items),
-            max_score=sum(item.question.content.marks for item in items),
+            max_score=sum(item.question.content.max_score for item in items),
         )
         for subject_id, items in items_by_subject_id.items()
     ]
