@@ -21,7 +21,7 @@ from chalkline.results.release import release_exam_if_due
 from dev.demo.people import DemoInstitute, get_local_time
 
 # The probability that the demo student answers correctly, in each past exam.
-DEMO_STUDENT_ABILITIES = (0.5, 0.6, 0.55, 0.68, 0.66, 0.78)
+DEMO_STUDENT_ABILITIES = (0.5, 0.6, 0.55, 0.68, 0.66, 0.88)
 
 # The latest past exam has a wrong key for this question, which students then dispute.
 MISKEYED_QUESTION_PREFIX = "A car starts from rest"

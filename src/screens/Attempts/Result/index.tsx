@@ -29,16 +29,28 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
   const isStudent = useSession().member.role === 'student';
   const { formatDate } = useFormatters();
   const [outcome, setOutcome] = useState<Schemas['Outcome']>();
-  const [openQuestion, setOpenQuestion] = useState<NumberedQuestion>();
+  const [openQuestionId, setOpenQuestionId] = useState(route.params.questionId);
   const questions = (result?.questions ?? []).map((question, index) => ({
     ...question,
     number: index + 1,
   }));
+  const openQuestion = questions.find(question => question.id === openQuestionId);
   const loadingState = error ? (
     <ErrorState error={error} onRetry={refetch} />
   ) : (
     <Skeleton shape="detail" />
   );
+
+  function raiseDoubt({ id, text }: NumberedQuestion) {
+    setOpenQuestionId(undefined);
+    navigation.navigate('RaiseDoubt', {
+      targetId: id,
+      attemptId,
+      sourceTitle: result?.exam.title ?? '',
+      questionText: text,
+    });
+  }
+  const onRaiseDoubt = isStudent ? raiseDoubt : undefined;
 
   if (isStudent && hasErrorCode(error, 'attempt_not_graded')) {
     return (
@@ -59,7 +71,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
     <Screen
       header={
         <Header
-          title="Result"
+          title={result?.studentName ?? 'Result'}
           subtitle={result && joinDetails(result.exam.title, formatDate(result.startedAt))}
         />
       }
@@ -70,7 +82,8 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
         renderItem={question => (
           <QuestionResultCard
             question={question}
-            onOpenSolution={() => setOpenQuestion(question)}
+            onOpenSolution={() => setOpenQuestionId(question.id)}
+            onRaiseDoubt={onRaiseDoubt}
           />
         )}
         header={
@@ -93,7 +106,11 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
         onRefresh={refetch}
       />
       {openQuestion && (
-        <SolutionSheet question={openQuestion} onClose={() => setOpenQuestion(undefined)} />
+        <SolutionSheet
+          question={openQuestion}
+          onRaiseDoubt={onRaiseDoubt}
+          onClose={() => setOpenQuestionId(undefined)}
+        />
       )}
     </Screen>
   );

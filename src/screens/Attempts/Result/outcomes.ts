@@ -11,11 +11,14 @@ const OUTCOME_BADGES: Record<Outcome, BadgeProps> = {
   partial: { label: 'Partial', tone: 'warning' },
   skipped: { label: 'Skipped', tone: 'neutral' },
   correct: { label: 'Correct', tone: 'success' },
+  full_marks: { label: 'Full marks for all', tone: 'info' },
+  dropped: { label: 'Dropped', tone: 'info' },
 };
 
 export function getOutcomeBadge({ outcome, score, marks }: NumberedQuestion): BadgeProps {
   const { label, tone } = OUTCOME_BADGES[outcome];
-  return { label: `${label} · ${formatSignedMarks(score)} of ${marks}`, tone };
+  const detail = outcome === 'dropped' ? 'not counted' : `${formatSignedMarks(score)} of ${marks}`;
+  return { label: `${label} · ${detail}`, tone };
 }
 
 /** "All" and each outcome that occurs, with their counts. */

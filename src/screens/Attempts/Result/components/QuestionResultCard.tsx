@@ -1,13 +1,15 @@
-import { AppText, Badge, Card, RichText, Row, TextButton } from '../../../../components';
+import { AppText, Badge, Button, Card, RichText, Row, TextButton } from '../../../../components';
 import { formatClock, joinDetails } from '../../../../utils/text';
 import { getOutcomeBadge, type NumberedQuestion } from '../outcomes';
 
 interface Props {
   question: NumberedQuestion;
   onOpenSolution(): void;
+  /** Undefined for staff. */
+  onRaiseDoubt?(question: NumberedQuestion): void;
 }
 
-export function QuestionResultCard({ question, onOpenSolution }: Props) {
+export function QuestionResultCard({ question, onOpenSolution, onRaiseDoubt }: Props) {
   const { timeSpentMs, meanTimeMs } = question;
   return (
     <Card gap="sm">
@@ -26,6 +28,15 @@ export function QuestionResultCard({ question, onOpenSolution }: Props) {
       <RichText text={question.text || 'Picture question'} numberOfLines={3} />
       <Row justify="space-between">
         <TextButton label="See solution" onPress={onOpenSolution} />
+        {onRaiseDoubt && (
+          <Button
+            label="Raise doubt"
+            accessibilityLabel={`Raise doubt: question ${question.number}`}
+            variant="outline"
+            isSmall
+            onPress={() => onRaiseDoubt(question)}
+          />
+        )}
       </Row>
     </Card>
   );

@@ -7,8 +7,8 @@ import {
   HeroCard,
   Notice,
   ProgressBar,
-  ProgressRing,
   Row,
+  ScoreRing,
   StatRow,
 } from '../../../../components';
 import { useSession } from '../../../../context/MemberContext';
@@ -29,28 +29,14 @@ function getRankLabel({ attemptNumber, isRankFinal }: Schemas['AttemptResult']):
 
 function ScoreHero({ result }: Props) {
   const isStudent = useSession().member.role === 'student';
-  const ratio = result.maxScore > 0 ? result.score / result.maxScore : 0;
   return (
     <HeroCard>
-      <Row gap="lg">
-        <ProgressRing ratio={ratio}>
-          <AppText variant="title" color="onDark">
-            {formatPercent(ratio)}
-          </AppText>
-        </ProgressRing>
-        <Column gap="none" isFlexible>
-          <AppText variant="caption" color="onDarkSecondary">
-            {isStudent ? 'Your score' : 'Score'}
-          </AppText>
-          <AppText variant="display" color="onDark">
-            {formatMarks(result.score)}
-            <AppText variant="heading" color="onDarkSecondary">{` / ${result.maxScore}`}</AppText>
-          </AppText>
-          <AppText variant="caption" color="onDark">
-            Batch average {formatMarks(result.batchMean)} · Top {formatMarks(result.topScore)}
-          </AppText>
-        </Column>
-      </Row>
+      <ScoreRing
+        label={isStudent ? 'Your score' : 'Score'}
+        score={result.score}
+        maxScore={result.maxScore}
+        caption={`Batch average ${formatMarks(result.batchMean)} · Top ${formatMarks(result.topScore)}`}
+      />
       <StatRow
         isOnDark
         stats={[

@@ -1,6 +1,7 @@
 import {
   AppText,
   Badge,
+  Button,
   Card,
   Column,
   OptionRow,
@@ -49,15 +50,24 @@ function MarkedAnswer({ question }: { question: NumberedQuestion }) {
   );
 }
 
-export function SolutionSheet({
-  question,
-  onClose,
-}: {
+interface Props {
   question: NumberedQuestion;
+  /** Undefined for staff. */
+  onRaiseDoubt?(question: NumberedQuestion): void;
   onClose(): void;
-}) {
+}
+
+export function SolutionSheet({ question, onRaiseDoubt, onClose }: Props) {
   return (
-    <Sheet title={`Question ${question.number}`} onClose={onClose}>
+    <Sheet
+      title={`Question ${question.number}`}
+      footer={
+        onRaiseDoubt && (
+          <Button label="Raise doubt" variant="outline" onPress={() => onRaiseDoubt(question)} />
+        )
+      }
+      onClose={onClose}
+    >
       <Row>
         <Badge {...getOutcomeBadge(question)} />
       </Row>

@@ -1,0 +1,83 @@
+import Mic from 'lucide-react-native/icons/mic';
+import Video from 'lucide-react-native/icons/video';
+import type { Schemas } from '../../../api/types';
+import {
+  AddImageButton,
+  AppText,
+  Card,
+  Column,
+  IconButton,
+  ProgressBar,
+  Row,
+  TextButton,
+} from '../../../components';
+import { useAction } from '../../../hooks/useAction';
+import { formatPercent } from '../../../utils/text';
+import { AnswerMedia } from '../components/AnswerMedia';
+import { useRecordingUpload } from './useRecordingUpload';
+
+interface Attachment {
+  url: string;
+  kind: 'image' | Schemas['RecordingKind'];
+}
+
+interface Props {
+  value: Attachment | null;
+  onChange(value: Attachment | null): void;
+}
+
+export function AttachmentField({ value, onChange }: Props) {
+  const { pickRecording, cancelUpload, isUploading, uploadedRatio } = useRecordingUpload();
+  const runAction = useAction();
+
+  const attachRecording = (kind: Schemas['RecordingKind']) =>
+    runAction(async () => {
+      const url = await pickRecording(kind);
+      if (url) {
+        onChange({ url, kind });
+      }
+    });
+
+  if (isUploading) {
+    return (
+      <Card gap="xs">
+        <Row>
+          <AppText variant="strong" isFlexible isTabular>
+            Uploading · {formatPercent(uploadedRatio)}
+          </AppText>
+          <TextButton label="Cancel" color="danger" onPress={cancelUpload} />
+        </Row>
+        <ProgressBar ratio={uploadedRatio} label="Upload" />
+      </Card>
+    );
+  }
+  if (value) {
+    return (
+      <Card gap="xs">
+        <AnswerMedia {...value} />
+        <Row>
+          <TextButton label="Remove attachment" color="danger" onPress={() => onChange(null)} />
+        </Row>
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <Row>
+        <Column gap="xxs" isFlexible>
+          <AppText variant="strong">Attach</AppText>
+          <AppText variant="caption" color="textSecondary">
+            A picture, or audio or video up to 100 MB
+          </AppText>
+        </Column>
+        <AddImageButton
+          label="Attach a picture"
+          isIconOnly
+          onUploaded={url => onChange({ url, kind: 'image' })}
+        />
+        <IconButton icon={Mic} label="Attach audio" onPress={() => attachRecording('audio')} />
+        <IconButton icon={Video} label="Attach video" onPress={() => attachRecording('video')} />
+      </Row>
+    </Card>
+  );
+}
