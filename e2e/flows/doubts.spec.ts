@@ -31,7 +31,7 @@ test('acceptance 8: one answer resolves three doubts and notifies their students
   await expectText(teacherPage, 'Answered · 3');
 
   for (const { student, page } of phones) {
-    await expectText(page, '1 answered');
+    await expectText(page, '1 answer');
     await pressButton(page, /^Notifications, \d unread/);
     await pressButton(page, /Vikram Nair answered your doubt/);
     await expectText(page, 'Answered');

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import { useDoubtSummary } from '../../../api/doubts';
 import { HomeTile, type HomeTileProps } from '../../../components';
+import { formatCount } from '../../../utils/text';
 
 export function DoubtsTile() {
   const navigation = useNavigation();
@@ -13,7 +14,7 @@ export function DoubtsTile() {
     }
     const { answeredCount, openCount } = summary;
     if (answeredCount > 0) {
-      return { title: `${answeredCount} answered`, caption: 'Your doubts' };
+      return { title: formatCount(answeredCount, 'answer'), caption: 'Your doubts' };
     }
     return { title: openCount > 0 ? `${openCount} waiting` : 'None yet', caption: 'Your doubts' };
   }
