@@ -1,7 +1,9 @@
 import { FakeServer } from './FakeServer';
+import { registerAnalysisRoutes } from './routes/analysis';
 import { registerAttemptRoutes } from './routes/attempts';
 import { registerAuthRoutes } from './routes/auth';
 import { registerContentRoutes } from './routes/content';
+import { registerDoubtRoutes } from './routes/doubts';
 import { registerExamRoutes } from './routes/exams';
 import { registerInstituteRoutes } from './routes/institutes';
 import { registerInvoiceRoutes } from './routes/invoices';
@@ -15,9 +17,11 @@ import { registerReportRoutes } from './routes/reports';
 /** The in-memory API of Jest and of the preview's `?api=fake`. It applies none of the server's rules. */
 export function createFakeApi(): FakeServer {
   const server = new FakeServer();
+  registerAnalysisRoutes(server);
   registerAttemptRoutes(server);
   registerAuthRoutes(server);
   registerContentRoutes(server);
+  registerDoubtRoutes(server);
   registerExamRoutes(server);
   registerInstituteRoutes(server);
   registerInvoiceRoutes(server);

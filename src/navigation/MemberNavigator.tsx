@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useCallback, type ComponentType } from 'react';
+import { useDoubtUpdates } from '../api/doubts';
 import { useSession } from '../context/MemberContext';
 import { useReducedMotion } from '../context/MotionContext';
 import { useExamReminders } from '../screens/Notifications/hooks/useExamReminders';
@@ -24,6 +25,7 @@ function TabNavigator() {
   useAttemptRecovery();
   useNotificationDelivery();
   useExamReminders();
+  useDoubtUpdates();
 
   return (
     <Tabs.Navigator key={role} screenOptions={{ headerShown: false }} tabBar={renderTabBar}>

@@ -7,7 +7,9 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Download from 'lucide-react-native/icons/download';
 import Layers from 'lucide-react-native/icons/layers';
 import Library from 'lucide-react-native/icons/library';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import Settings from 'lucide-react-native/icons/settings';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { Schemas } from '../api/types';
 import type { Tone } from '../theme';
@@ -31,15 +33,24 @@ const CONTENT_ITEM: MenuItem = {
   tone: 'info',
 };
 
+const DOUBTS_ITEM: MenuItem = {
+  screen: 'DoubtGroups',
+  title: 'Doubts',
+  icon: MessageCircleQuestionMark,
+  tone: 'review',
+};
+
 /** The groups of rows that each role has under More, above the account rows. */
 export const MENU_GROUPS_BY_ROLE: Record<Schemas['Role'], MenuItem[][]> = {
   student: [
     [
+      { ...DOUBTS_ITEM, screen: 'StudentDoubts' },
       { screen: 'Fees', title: 'Fees', icon: Wallet, tone: 'warning' },
       { screen: 'Downloads', title: 'Downloads', icon: Download, tone: 'info' },
+      { screen: 'Progress', title: 'Progress', icon: TrendingUp, tone: 'success' },
     ],
   ],
-  teacher: [[CONTENT_ITEM]],
+  teacher: [[CONTENT_ITEM, DOUBTS_ITEM]],
   management: [
     [
       { screen: 'Batches', title: 'Batches', icon: Layers, tone: 'info' },
@@ -52,6 +63,7 @@ export const MENU_GROUPS_BY_ROLE: Record<Schemas['Role'], MenuItem[][]> = {
       { screen: 'Exams', title: 'Exams', icon: ClipboardList, tone: 'info' },
       { screen: 'QuestionBank', title: 'Questions', icon: Library, tone: 'review' },
       CONTENT_ITEM,
+      DOUBTS_ITEM,
     ],
   ],
 };

@@ -1,4 +1,7 @@
 import type { ComponentType } from 'react';
+import { ExamAnalysisScreen } from '../screens/Analysis/ExamAnalysis';
+import { QuestionAnalysisScreen } from '../screens/Analysis/QuestionAnalysis';
+import { RegradeScreen } from '../screens/Analysis/Regrade';
 import { ExamPlayerScreen } from '../screens/Attempts/ExamPlayer';
 import { ExamStartScreen } from '../screens/Attempts/ExamStart';
 import { ResultScreen } from '../screens/Attempts/Result';
@@ -8,6 +11,12 @@ import { ContentListScreen } from '../screens/Content/ContentList';
 import { ContentPlayerScreen } from '../screens/Content/ContentPlayer';
 import { DownloadsScreen } from '../screens/Content/Downloads';
 import { StudentContentScreen } from '../screens/Content/StudentContent';
+import { AnswerDoubtsScreen } from '../screens/Doubts/AnswerDoubts';
+import { DoubtGroupScreen } from '../screens/Doubts/DoubtGroup';
+import { DoubtGroupsScreen } from '../screens/Doubts/DoubtGroups';
+import { DoubtThreadScreen } from '../screens/Doubts/DoubtThread';
+import { RaiseDoubtScreen } from '../screens/Doubts/RaiseDoubt';
+import { StudentDoubtsScreen } from '../screens/Doubts/StudentDoubts';
 import { ExamAlertsScreen } from '../screens/Exams/ExamAlerts';
 import { ExamBuilderScreen } from '../screens/Exams/ExamBuilder';
 import { ExamDetailScreen } from '../screens/Exams/ExamDetail';
@@ -31,6 +40,7 @@ import { MemberEditorScreen } from '../screens/People/MemberEditor';
 import { MemberListScreen } from '../screens/People/MemberList';
 import { StudentImportScreen } from '../screens/People/StudentImport';
 import { PlannerScreen } from '../screens/Planner';
+import { ProgressScreen } from '../screens/Progress';
 import { QuestionBankScreen } from '../screens/Questions/QuestionBank';
 import { QuestionEditorScreen } from '../screens/Questions/QuestionEditor';
 import { ReportViewerScreen } from '../screens/Reports/ReportViewer';
@@ -44,14 +54,19 @@ export type ScreenName = Exclude<keyof RootParamList, 'Tabs'>;
 
 /** Metro inlines each import at its use, so a screen's module loads when it is first opened. */
 export const SCREEN_GETTERS = {
+  AnswerDoubts: () => AnswerDoubtsScreen,
   Batches: () => BatchListScreen,
   Classrooms: () => ClassroomListScreen,
   ContactInstitute: () => ContactInstituteScreen,
   ContentEditor: () => ContentEditorScreen,
   ContentList: () => ContentListScreen,
   ContentPlayer: () => ContentPlayerScreen,
+  DoubtGroup: () => DoubtGroupScreen,
+  DoubtGroups: () => DoubtGroupsScreen,
+  DoubtThread: () => DoubtThreadScreen,
   Downloads: () => DownloadsScreen,
   ExamAlerts: () => ExamAlertsScreen,
+  ExamAnalysis: () => ExamAnalysisScreen,
   ExamBuilder: () => ExamBuilderScreen,
   ExamDetail: () => ExamDetailScreen,
   ExamPlayer: () => ExamPlayerScreen,
@@ -72,11 +87,16 @@ export const SCREEN_GETTERS = {
   People: () => MemberListScreen,
   Planner: () => PlannerScreen,
   ProctorReport: () => ProctorReportScreen,
+  Progress: () => ProgressScreen,
+  QuestionAnalysis: () => QuestionAnalysisScreen,
   QuestionBank: () => QuestionBankScreen,
   QuestionEditor: () => QuestionEditorScreen,
+  RaiseDoubt: () => RaiseDoubtScreen,
+  Regrade: () => RegradeScreen,
   Reports: () => ReportViewerScreen,
   Result: () => ResultScreen,
   StudentContent: () => StudentContentScreen,
+  StudentDoubts: () => StudentDoubtsScreen,
   StudentExams: () => StudentExamsScreen,
   StudentHome: () => StudentHomeScreen,
   StudentImport: () => StudentImportScreen,

@@ -27,6 +27,7 @@ export type TabParamList = {
 export type RootParamList = TabParamList & {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
+  AnswerDoubts: { group: Schemas['DoubtGroupDetail'] };
   Batches: undefined;
   Classrooms: undefined;
   ContactInstitute: undefined;
@@ -35,7 +36,11 @@ export type RootParamList = TabParamList & {
   ContentEditor: { contentId?: string };
   ContentList: undefined;
   ContentPlayer: { contentId: string };
+  DoubtGroup: { targetId: string };
+  DoubtGroups: undefined;
+  DoubtThread: { targetId: string };
   Downloads: undefined;
+  ExamAnalysis: { examId: string };
   /** `exam` edits that exam. `initialValues` pre-fills a new one. */
   ExamBuilder: { exam?: Schemas['ExamResponse']; initialValues?: Partial<Schemas['ExamResponse']> };
   ExamDetail: { examId: string };
@@ -53,12 +58,22 @@ export type RootParamList = TabParamList & {
   /** `member` edits that member. `role` pre-fills a new one. */
   MemberEditor: { member?: Schemas['MemberResponse']; role?: Schemas['Role'] };
   NewInvoice: { student?: Schemas['MemberResponse']; batchIds?: string[] };
+  Progress: undefined;
+  QuestionAnalysis: { examId: string; questionId: string; batchId?: string };
   /** `question` edits that question. `initialValues` pre-fills a new one. */
   QuestionEditor: {
     question?: Schemas['QuestionResponse'];
     initialValues?: Partial<Schemas['QuestionCreate']>;
   };
-  Result: { attemptId: string };
+  /** For a lecture, `attemptId` and `questionText` are null. */
+  RaiseDoubt: Pick<
+    Schemas['DoubtResponse'],
+    'targetId' | 'attemptId' | 'sourceTitle' | 'questionText'
+  >;
+  Regrade: { examId: string; examTitle: string; question: Schemas['StaffQuestion'] };
+  /** `questionId` opens that question's solution. */
+  Result: { attemptId: string; questionId?: string };
+  StudentDoubts: undefined;
   StudentImport: undefined;
   Subjects: undefined;
   SwitchInstitute: undefined;

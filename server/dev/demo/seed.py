@@ -1,6 +1,7 @@
 """Fills an empty database with one demo institute."""
 
 from dev.demo.content import seed_content
+from dev.demo.doubts import seed_doubts
 from dev.demo.exams import seed_exams
 from dev.demo.fees import seed_fees
 from dev.demo.notifications import seed_delivery_history
@@ -16,3 +17,4 @@ def seed_demo_data() -> None:
     seed_delivery_history()
     seed_fees(demo)
     seed_content(demo)
+    seed_doubts(demo)

@@ -32,11 +32,13 @@ from chalkline.openapi import write_openapi
 # Modules that define a `router`.
 ROUTE_MODULES = (
     "alerts.routes",
+    "analysis.routes",
     "attempts.routes",
     "auth.routes",
     "classrooms.routes",
     "content.routes",
     "core.health",
+    "doubts.routes",
     "exams.routes",
     "images.routes",
     "institutes.routes",
@@ -59,6 +61,7 @@ HANDLER_MODULES = (
     "attempts.tasks",
     "auth.tasks",
     "content.tasks",
+    "doubts.tasks",
     "proctoring.events",
     "proctoring.presence",
     "proctoring.tasks",

@@ -6,13 +6,13 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from chalkline.attempts.marking import mark_answer
+from chalkline.exams.schemas import ExamQuestionContent
 from chalkline.questions.models import QuestionType
-from chalkline.questions.schemas import QuestionContentResponse
 from tests.support.exams import complete_attempt, create_question, publish_exam
 
 
 def calculate_score(question_type, correct, values, marks=4, partial=False, tolerance=None):
-    question = QuestionContentResponse.model_construct(
+    question = ExamQuestionContent.model_construct(
         type=QuestionType(question_type),
         correct=list(correct),
         marks=Decimal(marks),

@@ -1,6 +1,7 @@
 import { AppError } from '../../services/errors';
 import { commonMessages } from './common';
 import { contentMessages } from './content';
+import { doubtMessages } from './doubts';
 import { examMessages } from './exams';
 import { invoiceMessages } from './invoices';
 import { memberMessages } from './members';
@@ -9,6 +10,7 @@ import { tableMessages } from './tables';
 const MESSAGES_BY_CODE: Record<string, string> = {
   ...commonMessages,
   ...contentMessages,
+  ...doubtMessages,
   ...examMessages,
   ...invoiceMessages,
   ...memberMessages,

@@ -8,6 +8,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { ASSIGNED_EXAMS_KEY, RESULTS_KEY } from '../../api/attempts';
+import { DOUBTS_KEY } from '../../api/doubts';
 import { INVOICES_KEY } from '../../api/invoices';
 import type { Schemas } from '../../api/types';
 import type { RootParamList } from '../../navigation/types';
@@ -40,7 +41,12 @@ const DEFINITIONS_BY_KIND: Record<string, KindDefinition> = {
   },
   result_released: { icon: Trophy, tone: 'accent', ...RESULT_TARGET },
   result_changed: { icon: Scale, tone: 'warning', ...RESULT_TARGET },
-  doubt_answered: { icon: MessageCircle, tone: 'review', queryKeys: [] },
+  doubt_answered: {
+    icon: MessageCircle,
+    tone: 'review',
+    getRoute: targetId => ({ name: 'DoubtThread', params: { targetId } }),
+    queryKeys: [DOUBTS_KEY],
+  },
   class_starting: { icon: Radio, tone: 'danger', queryKeys: [] },
   payment_confirmed: {
     icon: Wallet,

@@ -13,6 +13,7 @@ import { useSession } from '../../../context/MemberContext';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { ScreenProps } from '../../../navigation/types';
 import { joinDetails } from '../../../utils/text';
+import { ContentDoubtRow } from '../../Doubts/components/ContentDoubtRow';
 import { ONLINE_CHECK_MESSAGE } from '../hooks/useIsOnlineCheckDue';
 import { PictureView } from './components/PictureView';
 import { PlaybackView } from './components/PlaybackView';
@@ -78,6 +79,7 @@ export function ContentPlayerScreen({ route }: ScreenProps<'ContentPlayer'>) {
           </AppText>
         </Column>
         {role === 'student' && <StudentActions content={content} />}
+        {role === 'student' && <ContentDoubtRow content={content} />}
         {content.body !== null && <TextReader contentId={content.id} text={content.body} />}
       </ScrollBody>
     </Screen>

@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useExam } from '../../../api/exams';
 import { Header, IconButton, QueryView, Screen, ScrollBody } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
+import { AnalysisRow } from '../../Analysis/components/AnalysisRow';
 import { ExamActions } from './components/ExamActions';
 import { ExamHero } from './components/ExamHero';
 import { ExamSettings } from './components/ExamSettings';
@@ -37,6 +38,7 @@ export function ExamDetailScreen({ navigation, route }: ScreenProps<'ExamDetail'
             <>
               <ExamHero exam={exam} />
               {exam.kind === 'exam' && exam.hasAttempts && <ReleaseNotice examId={exam.id} />}
+              {exam.hasAttempts && <AnalysisRow examId={exam.id} />}
               <ScheduleSection exam={exam} />
               <ExamSettings exam={exam} />
               <ExamActions exam={exam} />

@@ -1,3 +1,4 @@
+import { OpenDoubtsRow } from '../../Doubts/components/OpenDoubtsRow';
 import { RunningExamsCard } from '../../Exams/components/RunningExamsCard';
 import { PlannerSection } from '../../Planner/components/PlannerSection';
 import { HomeScreen } from '../components/HomeScreen';
@@ -7,6 +8,7 @@ export function TeacherHomeScreen() {
     <HomeScreen>
       <RunningExamsCard />
       <PlannerSection />
+      <OpenDoubtsRow />
     </HomeScreen>
   );
 }

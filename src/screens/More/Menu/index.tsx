@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import LogOut from 'lucide-react-native/icons/log-out';
 import School from 'lucide-react-native/icons/school';
@@ -36,7 +36,11 @@ export function MenuScreen() {
         {MENU_GROUPS_BY_ROLE[session.member.role].map((items, groupIndex) => (
           <RowGroup key={groupIndex}>
             {items.map(({ screen, ...row }) => (
-              <ListRow key={screen} {...row} onPress={() => navigation.navigate(screen)} />
+              <ListRow
+                key={screen}
+                {...row}
+                onPress={() => navigation.dispatch(CommonActions.navigate(screen))}
+              />
             ))}
           </RowGroup>
         ))}

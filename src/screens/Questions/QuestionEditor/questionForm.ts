@@ -12,6 +12,13 @@ const optionSchema = v.object({
   keepsPosition: v.nullable(v.boolean()),
 });
 
+export const toleranceSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.regex(/^(\d*\.?\d+)?$/, 'Enter a plain number, like 0.05.'),
+  v.transform(text => text || null),
+);
+
 const schema = v.object({
   subjectId: requireText('Choose a subject.'),
   topic: v.string(),
@@ -21,12 +28,7 @@ const schema = v.object({
   options: v.array(optionSchema),
   keepsOptionOrder: v.nullable(v.boolean()),
   correct: v.array(v.string()),
-  tolerance: v.pipe(
-    v.string(),
-    v.trim(),
-    v.regex(/^(\d*\.?\d+)?$/, 'Enter a plain number, like 0.05.'),
-    v.transform(text => text || null),
-  ),
+  tolerance: toleranceSchema,
   marks: requireDecimal('Enter marks, like 4.'),
   negative: requireDecimal('Enter 0 or more.'),
   partial: v.boolean(),

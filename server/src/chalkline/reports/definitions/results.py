@@ -6,7 +6,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import aliased
 
 from chalkline.attempts.models import Attempt
-from chalkline.exams.models import Exam, ExamKind, ExamQuestion
+from chalkline.exams.models import MAX_SCORE_SUM, Exam, ExamKind, ExamQuestion
 from chalkline.institutes.models import Batch, Institute
 from chalkline.institutes.service import get_local_date
 from chalkline.members.models import Member
@@ -37,7 +37,7 @@ KIND_FILTER = FixedFilter(
 def select_ranked_attempts(institute: Institute) -> tuple[Statement, Expression]:
     """Return the institute's graded first attempts, and the maximum score of each one's exam."""
     max_scores = (
-        select(ExamQuestion.exam_id, func.nullif(func.sum(ExamQuestion.marks), 0).label("total"))
+        select(ExamQuestion.exam_id, func.nullif(MAX_SCORE_SUM, 0).label("total"))
         .join(Exam)
         .where(Exam.institute_id == institute.id)
         .group_by(ExamQuestion.exam_id)

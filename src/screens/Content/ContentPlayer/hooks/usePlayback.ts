@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import type { Schemas } from '../../../../api/types';
-import { useContentServices } from '../../../../context/ContentContext';
 import type { MediaPlayerHandle, MediaPlayerProps } from '../../../../platform/mediaPlayer';
-import { useViewTracking } from './useViewTracking';
 
 const END_TOLERANCE_SECONDS = 1;
 
@@ -11,22 +9,22 @@ function isAtEnd(positionSeconds: number, durationSeconds: number): boolean {
   return durationSeconds > 0 && positionSeconds >= durationSeconds - END_TOLERANCE_SECONDS;
 }
 
-/** The state and commands of a player that starts from the member's last position. */
-export function usePlayback(content: Schemas['ContentSummary']) {
+/** The state and commands of a player that starts from `lastPositionSeconds`. */
+export function usePlayback(
+  content: Pick<Schemas['ContentSummary'], 'kind' | 'durationSeconds'>,
+  lastPositionSeconds: number,
+) {
   const navigation = useNavigation();
-  const { viewHistory } = useContentServices();
   const player = useRef<MediaPlayerHandle>(null);
   const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>('loading');
   const [isPlaying, setIsPlaying] = useState(false);
   const [isBuffering, setIsBuffering] = useState(false);
   const [rate, setRate] = useState(1);
   const [durationSeconds, setDurationSeconds] = useState(content.durationSeconds ?? 0);
-  const [positionSeconds, setPositionSeconds] = useState(() => {
-    const lastPosition = viewHistory.getPosition(content);
-    return isAtEnd(lastPosition, durationSeconds) ? 0 : lastPosition;
-  });
+  const [positionSeconds, setPositionSeconds] = useState(
+    isAtEnd(lastPositionSeconds, durationSeconds) ? 0 : lastPositionSeconds,
+  );
 
-  useViewTracking(content.id, positionSeconds);
   useEffect(
     () => navigation.addListener('blur', () => player.current?.pausePlayback()),
     [navigation],
