@@ -18,6 +18,8 @@ keepalive = 30
 graceful_timeout = 10
 # Preloading imports psycopg before gevent patches the process, and a query then blocks the worker.
 preload_app = False
+# The control socket needs a writable home directory, and two instances would share its path.
+control_socket_disable = True
 
 
 def on_starting(_arbiter: object) -> None:

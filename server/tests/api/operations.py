@@ -25,7 +25,7 @@ RESOURCES_BY_NAME = {
 }
 # Optional fields without which a request is not valid, and values that a schema does not imply.
 EXTRA_FIELDS = {"DoubtCreate": ["questionId"], "DoubtAnswerCreate": ["questionId"]}
-VALUES_BY_FIELD = {"closesAt": "2030-02-02T00:00:00Z"}
+VALUES_BY_FIELD = {"reports": "students", "closesAt": "2030-02-02T00:00:00Z"}
 VALUES_BY_FORMAT = {"date": "2030-02-01", "date-time": "2030-02-01T00:00:00Z"}
 
 
