@@ -56,5 +56,8 @@ class Question(QuestionContent, InstituteRecord):
         Index("ix_questions_topic", "subject_id", "topic", "institute_id"),
     )
 
+    # The text read from a question that was added as printed. It serves only the search.
+    printed_text: Mapped[str | None]
+    fingerprint: Mapped[str | None] = mapped_column(index=True)
     source: Mapped[QuestionSource]
     created_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"))

@@ -8,6 +8,7 @@ from chalkline.core.errors import InvalidInputError
 from chalkline.core.pagination import Page, fetch_page
 from chalkline.images.service import authorize_image_urls
 from chalkline.institutes.models import Subject
+from chalkline.questions.fingerprint import calculate_fingerprint
 from chalkline.questions.models import Question
 from chalkline.questions.option_flags import is_summary_option, requires_option_order
 from chalkline.questions.schemas import (
@@ -39,6 +40,7 @@ def build_conditions(actor: Actor, filters: QuestionFilter) -> list[ColumnElemen
         conditions.append(
             or_(
                 Question.text.icontains(filters.search, autoescape=True),
+                Question.printed_text.icontains(filters.search, autoescape=True),
                 Question.topic.icontains(filters.search, autoescape=True),
             )
         )
@@ -105,6 +107,9 @@ def save_question(actor: Actor, question: Question, body: QuestionCreate) -> Que
     image_urls = [body.image_url, *(option.image_url for option in body.options)]
     authorize_image_urls(actor, image_urls, field="imageUrl")
     apply_changes(question, build_question_content(body))
+    if question.text or not question.printed_text:
+        option_texts = (option["text"] for option in question.options)
+        question.fingerprint = calculate_fingerprint(question.text, option_texts)
     db.session.add(question)
     db.session.commit()
     return question

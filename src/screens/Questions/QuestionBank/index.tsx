@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Library from 'lucide-react-native/icons/library';
 import Plus from 'lucide-react-native/icons/plus';
 import { useQuestions } from '../../../api/questions';
-import { AppText, Card, Header, IconButton, PagedList, Screen } from '../../../components';
+import { AppText, Button, Card, Header, IconButton, PagedList, Screen } from '../../../components';
 import { formatCount } from '../../../utils/text';
 import { QuestionFilterBar } from '../components/QuestionFilterBar';
 import { QuestionSummary } from '../components/QuestionSummary';
@@ -27,7 +28,20 @@ export function QuestionBankScreen() {
         <Header
           title="Question bank"
           actions={
-            <IconButton icon={Plus} label="New question" tone="accent" onPress={addQuestion} />
+            <>
+              <Button
+                label="Import"
+                icon={FileUp}
+                variant="outline"
+                isSmall
+                onPress={() =>
+                  navigation.navigate('ImportQuestions', {
+                    subjectId: filters.subjectId ?? undefined,
+                  })
+                }
+              />
+              <IconButton icon={Plus} label="New question" tone="accent" onPress={addQuestion} />
+            </>
           }
         >
           <QuestionFilterBar filters={filters} onChange={setFilters} />
@@ -52,7 +66,7 @@ export function QuestionBankScreen() {
         isFiltered={isFiltered}
         emptyState={{
           icon: Library,
-          message: 'Add questions here once, and use them in any test.',
+          message: 'Write a question or import a whole paper, then use it in any test.',
           action: { label: 'Add a question', onPress: addQuestion },
         }}
       />

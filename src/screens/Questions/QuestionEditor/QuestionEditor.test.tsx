@@ -42,6 +42,12 @@ test('an uploaded picture is saved with its option', async () => {
   expect((await saveQuestion(server)).options[1].imageUrl).toBe('/images/new');
 });
 
+test('an equation is previewed as it is typed', async () => {
+  await renderEditor();
+  await typeText('Option A', '\\(x^3\\)');
+  expect(await screen.findByLabelText('x cubed')).toBeOnTheScreen();
+});
+
 test('leaving with unsaved changes asks first', async () => {
   await renderEditor();
   await typeText('Topic', 'Light');

@@ -4,7 +4,7 @@ import { Card, FormTextField, TextField } from '../../../../components';
 import type { QuestionForm } from '../questionForm';
 
 // The numeric keyboard of iOS has no minus sign.
-const SIGNED_NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+export const SIGNED_NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export function NumericKeyFields({ form: { control } }: { form: QuestionForm }) {
   const { field, fieldState } = useController({ control, name: 'correct' });

@@ -21,6 +21,7 @@ import { toggleItem } from '../../../../utils/arrays';
 import { getOptionLetter } from '../../../../utils/text';
 import { createOption, type QuestionForm } from '../questionForm';
 import { AttachedImage } from './AttachedImage';
+import { EquationPreview } from './EquationPreview';
 import { ShuffleFields } from './ShuffleFields';
 
 const MIN_OPTION_COUNT = 2;
@@ -77,6 +78,7 @@ export function OptionFields({ form, isMultiple }: { form: QuestionForm; isMulti
           isLabelHidden
           onChangeText={() => resetShuffleFlags(form, index)}
         />
+        <EquationPreview form={form} name={`options.${index}.text`} />
         {imageUrl && <AttachedImage url={imageUrl} onRemove={() => setImageUrl(null)} />}
       </Column>
     );

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { Schemas } from '../../../../api/types';
 import {
@@ -11,6 +12,7 @@ import {
 } from '../../../../components';
 import type { QuestionForm } from '../questionForm';
 import { AttachedImage } from './AttachedImage';
+import { EquationPreview } from './EquationPreview';
 import { NumericKeyFields } from './NumericKeyFields';
 import { OptionFields } from './OptionFields';
 import { SubjectFields } from './SubjectFields';
@@ -23,23 +25,21 @@ const TYPE_CHOICES: Choice<QuestionType>[] = [
   { value: 'numeric', label: 'Number' },
 ];
 
-export function QuestionFields({ form }: { form: QuestionForm }) {
-  const { control, getValues, setValue } = form;
+function ContentFields({ form }: { form: QuestionForm }) {
+  const { control, setValue } = form;
   const [type, imageUrl] = useWatch({ control, name: ['type', 'imageUrl'] });
   const setImageUrl = (url: string | null) => setValue('imageUrl', url, { shouldDirty: true });
-
-  function changeType(nextType: QuestionType) {
-    const isKeyCompatible = nextType === type || (type === 'single' && nextType === 'multi');
-    setValue('correct', isKeyCompatible ? getValues('correct') : []);
-    setValue('type', nextType, { shouldDirty: true });
-  }
-
   return (
     <>
-      <SegmentedControl choices={TYPE_CHOICES} value={type} onChange={changeType} />
-      <SubjectFields form={form} />
       <Card>
-        <FormTextField control={control} name="text" label="Question" multiline />
+        <FormTextField
+          control={control}
+          name="text"
+          label="Question"
+          hint={'For an equation, write TeX like \\(x^2\\).'}
+          multiline
+        />
+        <EquationPreview form={form} name="text" />
         {imageUrl ? (
           <AttachedImage url={imageUrl} onRemove={() => setImageUrl(null)} />
         ) : (
@@ -51,6 +51,31 @@ export function QuestionFields({ form }: { form: QuestionForm }) {
       ) : (
         <OptionFields form={form} isMultiple={type === 'multi'} />
       )}
+    </>
+  );
+}
+
+interface Props {
+  form: QuestionForm;
+  /** Replaces the fields for the wording and the answer. */
+  contentFields?: ReactNode;
+}
+
+export function QuestionFields({ form, contentFields }: Props) {
+  const { control, getValues, setValue } = form;
+  const type = useWatch({ control, name: 'type' });
+
+  function changeType(nextType: QuestionType) {
+    const isKeyCompatible = nextType === type || (type === 'single' && nextType === 'multi');
+    setValue('correct', isKeyCompatible ? getValues('correct') : []);
+    setValue('type', nextType, { shouldDirty: true });
+  }
+
+  return (
+    <>
+      <SegmentedControl choices={TYPE_CHOICES} value={type} onChange={changeType} />
+      <SubjectFields form={form} />
+      {contentFields || <ContentFields form={form} />}
       <Card>
         <Row gap="md" align="flex-start">
           <FormTextField
@@ -85,6 +110,7 @@ export function QuestionFields({ form }: { form: QuestionForm }) {
           hint="Optional. Students see it with the solution."
           multiline
         />
+        <EquationPreview form={form} name="explanation" />
       </Card>
     </>
   );

@@ -1,0 +1,149 @@
+"""Converts parsed questions into drafts of an institute: subjects, images and duplicates."""
+
+import re
+from collections.abc import Callable, Iterator, Sequence
+from decimal import Decimal
+from secrets import token_hex
+from uuid import UUID
+
+from sqlalchemy import Text, any_, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from chalkline.core.database import db
+from chalkline.institutes.models import Subject
+from chalkline.question_imports.drafts import get_fingerprint, refresh_draft, set_answer
+from chalkline.question_imports.models import QuestionImport
+from chalkline.question_imports.parsing.results import DraftWarning, ImageFile, ParsedQuestion
+from chalkline.question_imports.schemas import QuestionDraft
+from chalkline.questions.models import Question, QuestionType
+from chalkline.questions.option_flags import is_summary_option, requires_option_order
+
+DEFAULT_MARKS = "4"
+MARKS_PATTERN = re.compile(r"[-−+]?([0-9]{0,3}[.,]?[0-9]{1,15})(\s*marks?)?", re.IGNORECASE)
+HEADING_PREFIX_PATTERN = re.compile(
+    r"^((part|section)\W*(\d+|[ivx]+|[a-z])\b|subject)\W*", re.IGNORECASE
+)
+
+ImageStore = Callable[[ImageFile | None], str | None]
+
+
+def normalize_subject_name(name: str) -> str:
+    return re.sub(r"^math(ematic)?s$", "math", re.sub(r"[\s.:_-]", "", name.casefold()))
+
+
+def match_subjects(
+    question_import: QuestionImport, questions: Sequence[ParsedQuestion]
+) -> Iterator[UUID | None]:
+    """Yield each question's subject, or None if it names one that the institute lacks."""
+    subjects = select(Subject).where(Subject.institute_id == question_import.institute_id)
+    ids_by_name = {
+        normalize_subject_name(item.name): item.id for item in db.session.scalars(subjects)
+    }
+    section_subject_id = question_import.subject_id
+    for question in questions:
+        for heading in question.headings:
+            name = normalize_subject_name(HEADING_PREFIX_PATTERN.sub("", heading))
+            section_subject_id = ids_by_name.get(name, section_subject_id)
+        if question.subject_name:
+            yield ids_by_name.get(normalize_subject_name(question.subject_name))
+        else:
+            yield ids_by_name.get(normalize_subject_name(question.sheet_name), section_subject_id)
+
+
+def parse_marks(cell: str) -> Decimal | None:
+    """The sign is dropped, because sheets write a penalty as either 1 or -1."""
+    match = MARKS_PATTERN.fullmatch(cell)
+    return round(Decimal(match[1].replace(",", ".")), 2) if match else None
+
+
+def create_draft(
+    index: int, question: ParsedQuestion, subject_id: UUID, store_image: ImageStore
+) -> QuestionDraft:
+    marks, negative = (
+        parse_marks(question.marks or DEFAULT_MARKS),
+        parse_marks(question.negative or "0"),
+    )
+    draft = QuestionDraft(
+        id=index,
+        number=question.number,
+        page_number=question.page_number,
+        sheet_name=question.sheet_name,
+        row_number=question.row_number,
+        subject_id=subject_id,
+        topic=question.topic,
+        type=get_question_type(question),
+        text=question.text,
+        image_url=None,
+        figure_url=store_image(question.figure),
+        printed_image_url=store_image(question.printed_image),
+        is_printed=bool(question.printed_image)
+        and DraftWarning.TEXT_UNCERTAIN in question.warnings,
+        has_digit_labels=bool(question.options) and "1" in question.options[0].label,
+        options=[
+            {
+                # Random ids keep the original order, and so the key, from students.
+                "id": token_hex(4),
+                "text": option.text,
+                "image_url": store_image(option.figure),
+                "keeps_position": is_summary_option(option.text),
+            }
+            for option in question.options
+        ],
+        keeps_option_order=requires_option_order(
+            [option.text for option in question.options], has_image=bool(question.figure)
+        ),
+        correct=[],
+        tolerance=None,
+        marks=marks or DEFAULT_MARKS,
+        negative=negative or 0,
+        partial=True,
+        explanation=question.explanation,
+        parser_warnings=question.warnings,
+        warnings=[],
+    )
+    if not marks or negative is None:
+        draft.parser_warnings.append(DraftWarning.MARKS_UNREADABLE)
+    if question.answer:
+        set_answer(draft, question.answer)
+    return draft
+
+
+def get_question_type(question: ParsedQuestion) -> QuestionType:
+    if not question.options:
+        return QuestionType.NUMERIC
+    return QuestionType.MULTI if question.allows_multiple else QuestionType.SINGLE
+
+
+def flag_duplicates(institute_id: UUID, drafts: Sequence[QuestionDraft]) -> None:
+    """Flag each draft that repeats a bank question or an earlier draft."""
+    fingerprints = list(map(get_fingerprint, drafts))
+    seen = set(
+        db.session.scalars(
+            select(Question.fingerprint).where(
+                Question.institute_id == institute_id,
+                Question.fingerprint == any_(literal(fingerprints, ARRAY(Text))),
+            )
+        )
+    )
+    for draft, fingerprint in zip(drafts, fingerprints, strict=True):
+        if fingerprint and fingerprint in seen:
+            draft.parser_warnings.append(DraftWarning.DUPLICATE)
+        seen.add(fingerprint)
+
+
+def create_drafts(
+    question_import: QuestionImport, questions: Sequence[ParsedQuestion], store_image: ImageStore
+) -> list[QuestionDraft]:
+    drafts = []
+    for index, subject_id in enumerate(match_subjects(question_import, questions)):
+        draft = create_draft(
+            index, questions[index], subject_id or question_import.subject_id, store_image
+        )
+        if subject_id is None:
+            draft.parser_warnings.append(DraftWarning.UNKNOWN_SUBJECT)
+        drafts.append(draft)
+    flag_duplicates(question_import.institute_id, drafts)
+    for draft in drafts:
+        refresh_draft(draft)
+        draft.is_selected = not draft.warnings
+    return drafts

@@ -1,0 +1,108 @@
+from io import BytesIO
+
+import pytest
+
+from chalkline.core.errors import InvalidInputError
+from chalkline.question_imports.sheets.parser import parse_spreadsheet
+from tests.support.tables import build_xlsx
+
+
+def parse_text(text):
+    return parse_spreadsheet(BytesIO(text.encode())).questions
+
+
+def list_correct_texts(question):
+    return [question.options[index].text for index in question.answer.option_indexes]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Question,Option A,Option B,Option C,Answer\nUnit of force?,Joule,Newton,Watt,B",
+        "Class 9 quiz\n\nS.No;QUESTION TEXT;a;b;c;Correct\n1;Unit of force?;Joule;Newton;Watt;(b)",
+        "question,option1,option2,option3,correct_option\nUnit of force?,Joule,Newton,Watt,option2",
+        "Question,Choice 1,Choice 2,Choice 3,Key\nUnit of force?,Joule,Newton,Watt,2",
+        "Answer (A-C),Question,A,B,C\nB) Newton,Unit of force?,Joule,Newton,Watt",
+        "Question,Options,Answer\nUnit of force?,Joule | Newton | Watt,newton",
+        "Question,Options,Answer\nUnit of force?,a) Joule b) Newton c) Watt,b",
+        'title,options,answer\nUnit of force?,"[""Joule"", ""Newton"", ""Watt""]",Newton',
+        'Question,Answer\n"Unit of force?\nA. Joule\nB. Newton\nC. Watt",B',
+        "Question,Correct answer,Wrong 1,Wrong 2\nUnit of force?,Newton,Watt,Joule",
+        "Question,Options,,,Answer\nUnit of force?,Joule,Newton,Watt,B",
+        "1,Unit of force?,A. Joule,B. Newton,C. Watt,B,1",
+    ],
+)
+def test_layouts_give_the_same_question(text):
+    [question] = parse_text(text)
+    assert question.text == "Unit of force?"
+    assert [option.text for option in question.options] == ["Joule", "Newton", "Watt"]
+    assert (list_correct_texts(question), question.warnings) == (["Newton"], [])
+
+
+@pytest.mark.parametrize("answer", ["AC", '"A, C"', "a and c", "1|3", "Force; Velocity"])
+def test_several_answers_are_read(answer):
+    [question] = parse_text(f"Question,A,B,C,Answer\nVectors?,Force,Mass,Velocity,{answer}")
+    assert list_correct_texts(question) == ["Force", "Velocity"]
+
+
+@pytest.mark.parametrize(
+    ("other_row", "expected"), [("7,8,9,6,9", "2"), ("7,8,9,6,4", "3"), ("7,8,9,6,0", "4")]
+)
+def test_other_rows_decide_what_a_number_means(other_row, expected):
+    first, _ = parse_text(f"Question,A,B,C,D,Answer\nFirst?,2,3,4,5,2\nSecond?,{other_row}")
+    assert (list_correct_texts(first), first.warnings) == ([expected], [])
+
+
+def test_number_that_the_column_does_not_settle_is_marked():
+    [question] = parse_text("Question,A,B,C,Answer\n1 + 1?,2,3,4,2")
+    assert question.warnings == ["answer_uncertain"]
+
+
+def test_column_may_mix_conventions():
+    rows = "".join(f"Unit?,Joule,Newton,{answer}\n" for answer in ("B", "Newton", "option2"))
+    assert (
+        list(map(list_correct_texts, parse_text("Question,A,B,Answer\n" + rows)))
+        == [["Newton"]] * 3
+    )
+
+
+def test_empty_option_does_not_shift_the_key():
+    [question] = parse_text("Question,A,B,C,D,Answer\nUnit?,Joule,,Newton,Watt,C")
+    assert list_correct_texts(question) == ["Newton"]
+
+
+def test_true_or_false_row_gets_both_options():
+    [question] = parse_text("Question,Answer\nLight is a wave.,TRUE")
+    assert (len(question.options), list_correct_texts(question)) == (2, ["True"])
+
+
+def test_every_worksheet_with_questions_is_read():
+    data = build_xlsx(
+        Notes=[["Fill in one sheet for each subject"]],
+        Physics=[["Question", "Answer"], ["Value of g?", 9.8]],
+        Maths=[["Answer", "Question"], [4, "2 + 2?"]],
+    )
+    questions = parse_spreadsheet(BytesIO(data)).questions
+    assert [(item.sheet_name, item.answer.number) for item in questions] == [
+        ("Physics", "9.8"),
+        ("Maths", "4"),
+    ]
+
+
+def test_5000_rows_are_accepted():
+    assert len(parse_text("Question,Answer\n" + "Value?,1\n" * 5000)) == 5000
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_code"),
+    [
+        pytest.param(
+            "Question,Answer\n" + "Value?,1\n" * 5001, "too_many_question_rows", id="long"
+        ),
+        ("Name,Phone\nAsha,9000000001\nRavi,9000000002", "sheet_without_questions"),
+    ],
+)
+def test_unusable_sheet_is_refused(text, expected_code):
+    with pytest.raises(InvalidInputError) as error:
+        parse_text(text)
+    assert error.value.code == expected_code
