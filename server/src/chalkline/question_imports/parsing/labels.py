@@ -39,7 +39,10 @@ def group_labels_by_style(tokens: Sequence[Token]) -> dict[str, list[Label]]:
     labels_by_style = defaultdict(list)
     for index, (text, position) in enumerate(tokens):
         match = LABEL_PATTERN.match(text)
-        if not match:
+        # "[A] = 0.1" is a concentration.
+        next_text = tokens[index + 1].text if index + 1 < len(tokens) else ""
+        is_variable = (text + next_text)[2:4] == "]="
+        if not match or is_variable:
             continue
         if position is Position.INLINE and (
             match[2] or CONNECTIVE_PATTERN.fullmatch(tokens[index - 1].text)
@@ -52,6 +55,20 @@ def group_labels_by_style(tokens: Sequence[Token]) -> dict[str, list[Label]]:
     return labels_by_style
 
 
+def find_successor(previous: Label, candidates: Sequence[Label]) -> Label | None:
+    matches = [
+        label
+        for label in candidates
+        if label.option_index == previous.option_index + 1
+        and (label.position or label.token_index > previous.token_index)
+    ]
+    # The second or third label may be misprinted, or drawn as a picture.
+    if not matches and previous.position and previous.option_index < 2:
+        next_index = previous.option_index + 2
+        matches = [item for item in candidates if item.option_index == next_index and item.position]
+    return max(matches, key=lambda match: match.position, default=None)
+
+
 def collect_sequence(first: Label, later_labels: Sequence[Label]) -> list[Label]:
     """Return `first` and its successors. A grid may print them in any order."""
     candidates = []
@@ -61,13 +78,7 @@ def collect_sequence(first: Label, later_labels: Sequence[Label]) -> list[Label]
         candidates.append(label)
 
     sequence = [first]
-    while matches := [
-        label
-        for label in candidates
-        if label.option_index == len(sequence)
-        and (label.position or label.token_index > sequence[-1].token_index)
-    ]:
-        label = max(matches, key=lambda match: match.position)
+    while label := find_successor(sequence[-1], candidates):
         # After four aligned labels, a fifth one inside a sentence is part of the text.
         if len(sequence) >= 4 and not label.position and all(item.position for item in sequence):
             break
@@ -86,7 +97,8 @@ def find_option_labels(tokens: Sequence[Token]) -> list[Label]:
             if label.option_index == 0:
                 sequence = collect_sequence(label, labels[index + 1 :])
                 is_weak = style == "A" or label.position is Position.INLINE
-                if len(sequence) >= (4 if is_weak else 2):
+                has_gap = sequence[-1].option_index >= len(sequence)
+                if len(sequence) >= (4 if is_weak else 3 if has_gap else 2):
                     sequences.append(sequence)
     return max(
         sequences,

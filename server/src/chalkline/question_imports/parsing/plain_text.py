@@ -19,10 +19,11 @@ def split_options(text: str) -> tuple[str, list[str]]:
     words = list(WORD_PATTERN.finditer(text.rstrip(" \t\r\n|;")))
     labels = find_option_labels([Token(word["word"], get_position(word)) for word in words])
     starts = [words[label.token_index].start("word") for label in labels]
-    options = []
+    options = [""] * (labels[-1].option_index + 1 if labels else 0)
     for label, start in zip(labels, starts, strict=True):
         end = min((offset for offset in starts if offset > start), default=len(text))
-        options.append(" ".join(text[start + len(label.text) : end].split()).rstrip(" ,;|"))
+        option_words = text[start + len(label.text) : end].split()
+        options[label.option_index] = " ".join(option_words).rstrip(" ,;|")
     return text[: min(starts, default=len(text))].strip(), options
 
 

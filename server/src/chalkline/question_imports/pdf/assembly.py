@@ -1,7 +1,6 @@
 """Builds each question from its block, and plans the crops that go with it."""
 
 import re
-from collections import Counter
 from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass, field
 
@@ -13,9 +12,14 @@ from chalkline.question_imports.parsing.results import (
     ParsedQuestion,
 )
 from chalkline.question_imports.pdf import figures
-from chalkline.question_imports.pdf.blocks import MAX_HEADING_WORD_COUNT, QuestionBlock
+from chalkline.question_imports.pdf.blocks import (
+    MAX_HEADING_WORD_COUNT,
+    SECTION_HEADING_PATTERN,
+    QuestionBlock,
+)
 from chalkline.question_imports.pdf.geometry import Area, Line, Word
 from chalkline.question_imports.pdf.graphics import GraphicIndex
+from chalkline.question_imports.pdf.markers import is_option_label
 from chalkline.question_imports.pdf.options import OptionBlock, distribute_words, find_options
 from chalkline.question_imports.pdf.passages import find_passage
 from chalkline.question_imports.pdf.printed_answers import apply_entry, read_solution
@@ -77,6 +81,13 @@ def apply_marked_answer(
             question.warnings.append(DraftWarning.ANSWER_UNCERTAIN)
 
 
+def has_stray_labels(stem: Sequence[Line], options: Sequence[OptionBlock]) -> bool:
+    """True if the stem holds options that were missed, or those of a question that was missed."""
+    if not options:
+        return sum(is_option_label(line.words[0].text) for line in stem) > 1
+    return [item.label for item in find_options(stem)] == [item.label for item in options]
+
+
 def build_question(
     block: QuestionBlock, passage_lines: Sequence[Line], graphic_index: GraphicIndex
 ) -> tuple[ParsedQuestion, CropPlan]:
@@ -115,12 +126,21 @@ def build_question(
     )
     if not is_trusted:
         question.warnings.append(DraftWarning.TEXT_UNCERTAIN)
-    if options and [item.label for item in find_options(stem)] == [item.label for item in options]:
-        # A second set of the same labels suggests that two questions were read as one.
+    if has_stray_labels(stem, options) or not all(option.label for option in options):
         question.warnings.append(DraftWarning.OPTIONS_UNCERTAIN)
     apply_entry(question, KeyEntry(block.number, *read_solution(block.solution)))
+    if question.answer and not options and "option" in block.solution[0].text.lower():
+        question.warnings.append(DraftWarning.ANSWER_UNCERTAIN)
     apply_marked_answer(question, options, plan)
     return question, plan
+
+
+def get_section_instructions(preamble: Sequence[Line]) -> str:
+    """Start at the last section heading, because a cover page describes every section."""
+    starts = [
+        index for index, line in enumerate(preamble) if SECTION_HEADING_PATTERN.match(line.text)
+    ]
+    return " ".join(line.text for line in preamble[max(starts, default=0) :])
 
 
 def build_questions(
@@ -135,7 +155,7 @@ def build_questions(
         if passage and block.number not in passage.numbers:
             passage = None
 
-        instructions = " ".join(line.text for line in block.preamble)
+        instructions = get_section_instructions(block.preamble)
         if MULTIPLE_PATTERN.search(instructions):
             is_multiple_section = True
         elif NEW_SECTION_PATTERN.search(instructions):
@@ -146,13 +166,3 @@ def build_questions(
             MULTIPLE_STEM_PATTERN.search(question.text)
         )
         yield question, plan
-
-
-def flag_unusual_option_counts(questions: Sequence[ParsedQuestion]) -> None:
-    """A count that is rare in its paper suggests a missed or a spurious label."""
-    counts = Counter(len(question.options) for question in questions if question.options)
-    for question in questions:
-        is_true_or_false = [item.text.lower() for item in question.options] == ["true", "false"]
-        is_rare = counts[len(question.options)] < 0.25 * counts.total()
-        if question.options and is_rare and not is_true_or_false:
-            question.warnings.append(DraftWarning.OPTIONS_UNCERTAIN)

@@ -45,7 +45,9 @@ def is_heading(lines: Sequence[Line], index: int) -> bool:
     line = lines[index]
     if SECTION_HEADING_PATTERN.match(line.text) or starts_passage(lines, index):
         return True
-    is_prominent = all(word.is_bold for word in line.words) or line.size > 1.15 * lines[0].size
+    is_prominent = (
+        all(word.is_bold for word in line.words) or line.size > 1.15 * line.region.body_size
+    )
     return (
         is_prominent
         and len(line.words) <= MAX_HEADING_WORD_COUNT

@@ -3,7 +3,6 @@
 import re
 from collections import Counter
 from collections.abc import Sequence
-from statistics import median
 
 from chalkline.question_imports.pdf.geometry import Box, Graphic, Region, join_words
 from chalkline.question_imports.pdf.lines import Row, group_rows
@@ -93,7 +92,7 @@ def remove_watermarks(pages: Sequence[Region], min_page_count: float) -> None:
         page.graphics = [
             graphic for graphic in page.graphics if get_graphic_signature(graphic) not in watermarks
         ]
-        max_size = 1.8 * median([word.size for word in page.words] or [0])
+        max_size = 1.8 * page.body_size
         page.words = [
             word
             for word in page.words

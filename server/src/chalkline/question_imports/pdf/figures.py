@@ -1,5 +1,6 @@
 """Separates a question's figures, with their captions, from its text."""
 
+import re
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass, replace
 
@@ -18,6 +19,7 @@ from chalkline.question_imports.pdf.options import OptionBlock
 MIN_FIGURE_SIDE = 18
 MAX_CAPTION_DISTANCE = 10
 MAX_CAPTION_LENGTH = 16
+SENTENCE_PATTERN = re.compile(r"\b(is|are|the|to)\b")
 BLANK = "______"
 
 
@@ -102,7 +104,11 @@ def separate_figures(
         for line in lines
         if (words_left := [word for word in line.words if word not in captions])
     ]
-    has_inline_graphics = False
+    # A figure that took in a sentence is probably an equation drawn as outlines.
+    has_inline_graphics = any(
+        SENTENCE_PATTERN.search(join_words(word for word in line.words if word in captions))
+        for line in lines
+    )
     for region, box in graphics:
         if any(figure.region is region and figure.box.contains_center(box) for figure in figures):
             continue

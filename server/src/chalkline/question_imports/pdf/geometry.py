@@ -4,6 +4,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 from enum import Enum, auto
 from functools import cached_property
+from statistics import median
 from typing import NamedTuple
 
 
@@ -73,6 +74,7 @@ class Word:
     size: float
     is_bold: bool = False
     is_colored: bool = False
+    is_monospaced: bool = False
     # False when `text` may differ from what is printed.
     is_trusted: bool = True
     follows_space: bool = False
@@ -105,7 +107,12 @@ class Region:
 
     @cached_property
     def text_box(self) -> Box:
-        return merge_boxes(word.box for word in self.words) if self.words else self.box
+        box = merge_boxes(word.box for word in self.words) if self.words else self.box
+        return box._replace(left=max(box.left, 0))
+
+    @cached_property
+    def body_size(self) -> float:
+        return median([word.size for word in self.words] or [0])
 
 
 @dataclass(eq=False)

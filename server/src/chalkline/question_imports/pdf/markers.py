@@ -11,7 +11,7 @@ PREFIXED_NUMBER_PATTERN = re.compile(
 )
 PUNCTUATED_NUMBER_PATTERN = re.compile(r"\*?\s?(?P<number>[0-9]{1,4})\s?(?:\.(?![\d.])|\))")
 BRACKETED_NUMBER_PATTERN = re.compile(r"[(\[](?P<number>[0-9]{1,3})[)\]]")
-BARE_NUMBER_PATTERN = re.compile(r"(?P<number>[0-9]{1,3})(?=\s|$)")
+BARE_NUMBER_PATTERN = re.compile(r"\*?(?P<number>[0-9]{1,3})(?=\s|$)")
 
 # An answer marker needs punctuation or a value after it: "Answer the following" is not one.
 MARKER_END = r"(?:\s?[.:=–-]+(?!\d)\s*|\s?[.:=]\s*|\s*$|\s*(?=[(\[])|\s+(?=[A-D\d][\s,A-D\d.]*$))"

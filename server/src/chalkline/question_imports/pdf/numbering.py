@@ -8,7 +8,7 @@ from itertools import pairwise
 from statistics import mean
 
 from chalkline.question_imports.pdf import markers
-from chalkline.question_imports.pdf.geometry import Line
+from chalkline.question_imports.pdf.geometry import Line, split_at_gaps
 from chalkline.question_imports.pdf.options import find_options
 
 Patterns = Sequence[re.Pattern[str]]
@@ -40,24 +40,25 @@ class NumberedItem:
 
     line_index: int
     match: re.Match[str]
-    lines: Sequence[Line]
+    lines: list[Line]
+    style: str
 
     @property
     def number(self) -> int:
         return int(self.match["number"])
-
-    @property
-    def style(self) -> str:
-        return "Q" if "Q" in self.match[0] else re.sub(r"[\d\s*]", "", self.match[0])
 
     @cached_property
     def text(self) -> str:
         return " ".join(line.text for line in self.lines)[self.match.end() :].strip()
 
     @cached_property
-    def has_options(self) -> bool:
+    def option_count(self) -> int:
         first, *others = self.lines
-        return bool(find_options([Line(first.region, first.words[1:]), *others]))
+        return len(find_options([Line(first.region, first.words[1:]), *others]))
+
+    @property
+    def has_options(self) -> bool:
+        return self.option_count > 0
 
     @cached_property
     def is_complete(self) -> bool:
@@ -72,18 +73,34 @@ class NumberedItem:
         return self.style == other.style and offset < INDENT_TOLERANCE
 
 
+def get_style(match: re.Match[str]) -> str:
+    return "Q" if "Q" in match[0] else re.sub(r"[\d\s*]", "", match[0])
+
+
+def is_unpunctuated_successor(line: Line, number: int, previous: NumberedItem) -> bool:
+    """True for a number that continues a sequence although its full stop was left out."""
+    previous_line = previous.lines[0]
+    return (
+        number == previous.number + 1
+        and previous.style == "."
+        and abs(line.indent - previous_line.indent) < 3
+        and len(split_at_gaps(line.words[:2], 0.6)) == 2
+    )
+
+
 def list_numbered_items(lines: Sequence[Line], patterns: Patterns) -> list[NumberedItem]:
     max_indent = MAX_INDENT if patterns[0] in USUAL_PATTERNS else INDENT_TOLERANCE
-    matches = {
-        index: match
-        for index, line in enumerate(lines)
-        for pattern in patterns
-        if (match := pattern.match(line.text)) and line.indent < max_indent
-    }
-    return [
-        NumberedItem(start, matches[start], lines[start:end])
-        for start, end in pairwise([*matches, len(lines)])
-    ]
+    items: list[NumberedItem] = []
+    for index, line in enumerate(lines):
+        match = next(filter(None, (pattern.match(line.text) for pattern in patterns)), None)
+        bare = markers.BARE_NUMBER_PATTERN.match(line.text)
+        if match and line.indent < max_indent:
+            items.append(NumberedItem(index, match, [line], get_style(match)))
+        elif bare and items and is_unpunctuated_successor(line, int(bare["number"]), items[-1]):
+            items.append(NumberedItem(index, bare, [line], items[-1].style))
+        elif items:
+            items[-1].lines.append(line)
+    return items
 
 
 def collect_run(items: Sequence[NumberedItem], start: int) -> list[NumberedItem]:
@@ -116,13 +133,30 @@ def count_nested_items(
     return len(run) - 1 if run[-1].number == next_number and following.number == 1 else 0
 
 
+def calculate_instruction_share(items: Sequence[NumberedItem]) -> float:
+    return mean(bool(INSTRUCTION_PATTERN.search(item.text[:300])) for item in items)
+
+
+def remove_instructions(items: Sequence[NumberedItem]) -> list[NumberedItem]:
+    """Remove sequences of instructions that passed for questions because of their sub-items."""
+    starts = [index for index, item in enumerate(items) if index == 0 or item.number == 1]
+    sequences = [items[start:end] for start, end in pairwise([*starts, len(items)])]
+    return [
+        item
+        for sequence in sequences
+        if len(sequence) < 3
+        or mean(item.option_count > 2 for item in sequence) > 0.25
+        or calculate_instruction_share(sequence) < 0.6
+        for item in sequence
+    ]
+
+
 def are_questions(run: Sequence[NumberedItem]) -> bool:
     """Tell questions without options from numbered instructions."""
     if run[0].style == "Q" or run[-1].is_complete:
         return True
-    instruction_share = mean(bool(INSTRUCTION_PATTERN.search(item.text[:300])) for item in run)
     question_share = mean(bool(QUESTION_CUE_PATTERN.search(item.text)) for item in run)
-    return question_share > max(instruction_share, 0.3)
+    return question_share > max(calculate_instruction_share(run), 0.3)
 
 
 def continues_numbering(
@@ -132,6 +166,9 @@ def continues_numbering(
     if not item.is_aligned_with(question):
         is_repeated = following is not None and following.number == item.number
         return step == 1 and not is_repeated and (item.style == question.style or item.has_options)
+    if step == 0 and question.is_complete:
+        # A solution may repeat the number of its question.
+        return item.is_complete
     # Bilingual papers repeat numbers, and extracts skip them.
     starts_sequence = following is not None and following.number == item.number + 1
     return 0 <= step <= 2 or item.is_complete or starts_sequence
@@ -158,7 +195,7 @@ def select_questions(items: Sequence[NumberedItem]) -> list[NumberedItem]:
         if not nested_count and (are_questions(run) or opens_list(items, index)):
             questions += run
         index += nested_count or len(run)
-    return questions
+    return remove_instructions(questions)
 
 
 def opens_list(items: Sequence[NumberedItem], index: int) -> bool:

@@ -31,11 +31,20 @@ def find_options(lines: Sequence[Line]) -> list[OptionBlock]:
     """Return a block for each option label in `lines`, in option order and still without text."""
     locations = [(line, index) for line in lines for index in range(len(line.words))]
     tokens = [Token(line.words[index].text, get_position(line, index)) for line, index in locations]
-    options = []
+    options: list[OptionBlock] = []
     for label in find_option_labels(tokens):
         line, index = locations[label.token_index]
+        if label.option_index > len(options):
+            # An empty block keeps the indexes of the options after a missing label.
+            options.append(OptionBlock("", replace(options[-1].label_word), line, is_inline=False))
         is_inline = label.position is Position.INLINE
         options.append(OptionBlock(label.text, line.words[index], line, is_inline))
+    for index, option in enumerate(options):
+        # A label in a grid has no gap before it when the cell to its left is full.
+        left = option.label_word.box.left
+        option.is_inline &= all(
+            abs(left - item.label_word.box.left) > 1 for item in options[:index]
+        )
     if options and options[0].label == "A" and not are_aligned(options):
         # Scattered bare letters are the labels of a diagram.
         return []

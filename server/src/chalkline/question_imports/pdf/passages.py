@@ -15,7 +15,9 @@ TITLE_PATTERN = re.compile(
     re.IGNORECASE,
 )
 UNNUMBERED_PATTERN = re.compile(
-    r"answer the (\w+ ){0,2}questions|questions (that follow|(given )?below)", re.IGNORECASE
+    r"\b(passage|paragraph|poem|extract|information|data|table|chart|graph|figure|diagram)\b.*"
+    r"(answer the (\w+ ){0,2}questions|questions (that follow|(given )?below))",
+    re.IGNORECASE,
 )
 RANGE_PATTERN = re.compile(
     r"(?:\bQ(?:s|ue\w*)?|\bitems?|directions?)[\s.:(]*(?:(?:nos?|numbers?)[\s.:]*)?(?P<first>\d{1,3})"

@@ -18,7 +18,7 @@ from chalkline.question_imports.parsing.results import (
     ParsedFile,
     ParsedQuestion,
 )
-from chalkline.question_imports.pdf import assembly, chapters
+from chalkline.question_imports.pdf import assembly, chapters, plausibility
 from chalkline.question_imports.pdf.assembly import CropPlan
 from chalkline.question_imports.pdf.blocks import split_blocks
 from chalkline.question_imports.pdf.boilerplate import remove_boilerplate
@@ -44,7 +44,7 @@ ProgressCallback = Callable[[float], None]
 def read_page(document: PdfDocument, page_index: int) -> Region:
     page = document[page_index]
     box = Box(0, 0, *page.get_size())
-    words = [word for word in extract_words(page) if box.intersects_box(word.box)]
+    words = [word for word in extract_words(page) if box.contains_center(word.box)]
     region = Region(page_index, box, attach_scripts(words), extract_graphics(page))
     page.close()
     return region
@@ -74,7 +74,8 @@ def find_questions(pages: Sequence[Region]) -> list[PlannedQuestion]:
         table_entries, solution_lines = chapters.read_key_table(chapter.answer_lines)
         apply_key(questions, table_entries)
         apply_key(questions, chapters.read_solutions(solution_lines))
-        assembly.flag_unusual_option_counts(questions)
+        plausibility.flag_unusual_option_counts(questions)
+        plausibility.flag_doubtful_numeric_answers(questions)
         results += planned
     return results
 

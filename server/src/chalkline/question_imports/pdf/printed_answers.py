@@ -6,8 +6,9 @@ from collections.abc import Sequence
 from chalkline.question_imports.parsing import answers
 from chalkline.question_imports.parsing.answers import KeyEntry, group_indexes, parse_answer
 from chalkline.question_imports.parsing.results import Answer, DraftWarning, ParsedQuestion
-from chalkline.question_imports.pdf.geometry import Line
+from chalkline.question_imports.pdf.geometry import Line, join_words
 from chalkline.question_imports.pdf.markers import ANSWER_PATTERN, SOLUTION_PATTERN
+from chalkline.question_imports.pdf.options import find_options
 from chalkline.question_imports.pdf.text import is_text_trusted, join_lines, remove_prefix
 
 LEADING_ANSWER_PATTERN = re.compile(
@@ -18,7 +19,7 @@ LEADING_ANSWER_PATTERN = re.compile(
 NUMBER_WITH_UNIT_PATTERN = re.compile(rf"({answers.NUMBER}) ?[A-Za-zΩµμ°%][A-Za-z/ ⁻¹²³]{{0,9}}\.?")
 # Text after a label that changes its meaning, as in "(a) is wrong" and "(a) or (b)".
 QUALIFIER_PATTERN = re.compile(
-    r"(is|are) (not|wrong|incorrect|false)|(or|OR|and|&)\s|[,/*]|\W*(?i:bonus)"
+    r"(is|are) (not|wrong|incorrect|false)|(or|OR|and|&)\s|[,/*→]|\W*[P-Tp-t]\b[,)]|\W*(?i:bonus)"
 )
 
 
@@ -33,17 +34,29 @@ def remove_marker(lines: Sequence[Line]) -> list[Line]:
     return remove_prefix(lines, match.end()) if match else list(lines)
 
 
+def read_statement(line: Line) -> str:
+    """Accents and limits from the line below may have joined a line that holds only labels."""
+    text = join_words(word for word in line.words if not word.is_stacked)
+    return text if re.fullmatch(r"[A-D\s,()]+", text) else line.text
+
+
+def starts_enumeration(lines: Sequence[Line]) -> bool:
+    """True for a solution that discusses "(a)", then "(b)", instead of stating the answer."""
+    options = find_options(lines)
+    return bool(options) and options[0].label_word is lines[0].words[0]
+
+
 def read_solution(lines: Sequence[Line]) -> tuple[str, str]:
     """Return the text that states the answer, and the explanation if its text can be trusted."""
     marker_index = next(
         (index for index, line in enumerate(lines) if ANSWER_PATTERN.match(line.text)), None
     )
     before, after = remove_marker(lines[: marker_index or 0]), remove_marker(lines[marker_index:])
-    statement = after[0].text if after else ""
+    statement = read_statement(after[0]) if after else ""
     value, remainder = split_leading_answer(statement)
     if marker_index is not None:
         explanation = [*before, *remove_marker(after[1:])]
-    elif value:
+    elif value and not (remainder and starts_enumeration(after)):
         explanation = remove_marker(remove_prefix(after, len(statement) - len(remainder)))
     else:
         statement, explanation = "", after

@@ -34,6 +34,7 @@ def is_script_of(word: Word, base: Word) -> bool:
         word.size <= MAX_SIZE_RATIO * base.size
         and MIN_OFFSET_EMS < abs(word.baseline - base.baseline) / base.size < MAX_OFFSET_EMS
         and gap < MAX_GAP_EMS * base.size
+        and not re.fullmatch(r"\d+\.|\([A-Z]\)", word.text)
     )
 
 
@@ -76,7 +77,9 @@ def attach_scripts(words: Sequence[Word]) -> list[Word]:
             replace(
                 base,
                 text=format_script(text, is_raised=script.baseline < base.baseline),
-                box=script.box._replace(right=group[-1].box.right),
+                box=script.box._replace(
+                    left=min(script.box.left, base.box.right), right=group[-1].box.right
+                ),
                 # A script of a script, as in e^(x²), has no faithful flat form.
                 is_trusted=all(word.is_trusted for word in group)
                 and base not in groups

@@ -30,19 +30,22 @@ def remove_prefix(lines: Sequence[Line], character_count: int) -> list[Line]:
     return [Line(first.region, words), *others] if words else others
 
 
-def is_wrapped(line: Line, next_line: Line) -> bool:
+def is_wrapped(line: Line, next_line: Line, max_width: float) -> bool:
     """True if `next_line` continues the paragraph of `line`."""
     if LIST_ITEM_PATTERN.match(next_line.text):
         return False
     free_width = line.region.text_box.right - line.box.right
     is_full = free_width < next_line.words[0].box.width + 3 * line.size
-    return is_full or (next_line.text[0].islower() and line.text[-1] not in ":;{}")
+    # Text beside a figure, or in a grid of options, wraps before the column's edge.
+    is_long = line.box.width > 0.55 * max_width and line.text[-1] not in ":;{})"
+    return is_full or (is_long and next_line.text[0].islower())
 
 
 def join_lines(lines: Sequence[Line]) -> str:
     text = lines[0].text if lines else ""
+    max_width = max((line.box.width for line in lines), default=0)
     for line, next_line in pairwise(lines):
-        if not is_wrapped(line, next_line):
+        if not is_wrapped(line, next_line, max_width):
             text += "\n"
         elif not re.search("[a-z]-$", line.text):
             text += " "
@@ -58,6 +61,11 @@ def has_table_gap(line: Line) -> bool:
     return segment_count > 1 and not is_justified
 
 
+def has_indented_code(lines: Sequence[Line]) -> bool:
+    code_lines = [line for line in lines if all(word.is_monospaced for word in line.words)]
+    return len({round(line.box.left) for line in code_lines}) > 1
+
+
 def is_text_trusted(lines: Sequence[Line]) -> bool:
     words = [word for line in lines for word in line.words]
     garbled_count = sum(
@@ -67,4 +75,5 @@ def is_text_trusted(lines: Sequence[Line]) -> bool:
         all(word.is_trusted and not word.is_stacked for word in words)
         and garbled_count <= max(1, MAX_GARBLED_WORD_SHARE * len(words))
         and not any(map(has_table_gap, lines))
+        and not has_indented_code(lines)
     )

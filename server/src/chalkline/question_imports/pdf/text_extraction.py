@@ -2,29 +2,14 @@
 
 import ctypes
 import math
-import re
-import unicodedata
 from typing import Any, NamedTuple
 
 import pypdfium2.raw as pdfium
 from pypdfium2 import PdfMatrix, PdfPage
 
+from chalkline.question_imports.pdf import fonts
 from chalkline.question_imports.pdf.geometry import Box, Word
 
-# These fonts draw Indic letters or mathematical symbols at the codes of Latin letters.
-LEGACY_FONT_PATTERN = re.compile(
-    r"kruti|chanakya|devlys|shree|shusha|akruti|walkman|bamini|^dv-?\w*tt|mt-?extra|dings", re.I
-)
-BOLD_FONT_PATTERN = re.compile(r"bold|black|heavy|demi|cmbx|sfbx", re.IGNORECASE)
-# Control and private-use characters, detached accents, large operators, pieces of brackets, and
-# scripts whose glyphs are stored in another order than their characters.
-UNTRUSTED_TEXT_PATTERN = re.compile(
-    "[\x00-\x1f\x7f-\x9f\ue000-\uf8ff\ufffd-\uffff¤¦¨¯´¸ˆ-˝\u0300-\u036f\u20d0-\u20ff"
-    "√∑∏∫∮\u239b-\u23b7\u0590-\u0dff]"
-)
-UNSTORABLE_PATTERN = re.compile("[\x00-\x1f\x7f-\x9f\ufffe\uffff]")
-# Ligatures and mathematical italics.
-COMPATIBILITY_PATTERN = re.compile("[\ufb00-\ufb06ℎ\U0001d400-\U0001d7ff]")
 # PDFium reports a hyphen at the end of a line as U+0002.
 HYPHEN_CODES = (0x02, 0xAD)
 MAX_CODE_POINT = 0x10FFFF
@@ -36,7 +21,9 @@ class TextStyle(NamedTuple):
     baseline: float
     font_name: str
     is_colored: bool
-    is_hidden: bool
+    is_bold: bool
+    is_monospaced: bool
+    is_trusted: bool
 
 
 def get_page_matrix(page: PdfPage) -> PdfMatrix:
@@ -74,12 +61,17 @@ def read_style(text_page: Any, index: int, page_matrix: PdfMatrix) -> TextStyle 
     name = ctypes.create_string_buffer(128)
     pdfium.FPDFFont_GetBaseFontName(pdfium.FPDFTextObj_GetFont(text_object), name, len(name))
     render_mode = pdfium.FPDFTextObj_GetTextRenderMode(text_object)
+    font_name = name.value.decode("latin-1").rpartition("+")[2]
+    # Hidden text is the output of OCR, laid over a scan.
+    is_hidden = render_mode == pdfium.FPDF_TEXTRENDERMODE_INVISIBLE
     return TextStyle(
         size=size,
         baseline=page_matrix.on_point(x.value, y.value)[1],
-        font_name=name.value.decode("latin-1").rpartition("+")[2],
+        font_name=font_name,
         is_colored=max(color) - min(color) > 80,
-        is_hidden=render_mode == pdfium.FPDF_TEXTRENDERMODE_INVISIBLE,
+        is_bold=bool(fonts.BOLD_FONT_PATTERN.search(font_name)),
+        is_monospaced=bool(fonts.MONOSPACED_FONT_PATTERN.search(font_name)),
+        is_trusted=not (is_hidden or fonts.LEGACY_FONT_PATTERN.search(font_name)),
     )
 
 
@@ -99,27 +91,17 @@ class GlyphRun:
         )
 
     def build_word(self) -> Word:
-        size, baseline, font_name, is_colored, is_hidden = self.style
-        # PDFium returns a character beyond U+FFFF as two surrogates.
-        text = self.text.encode("utf-16", "surrogatepass").decode("utf-16", "replace")
-        text = COMPATIBILITY_PATTERN.sub(
-            lambda match: unicodedata.normalize("NFKC", match[0]), text
-        )
-        is_untrusted = (
-            # Hidden text is the output of OCR, laid over a scan.
-            is_hidden
-            or UNTRUSTED_TEXT_PATTERN.search(text)
-            or LEGACY_FONT_PATTERN.search(font_name)
-            or (font_name.startswith("Symbol") and re.search("[A-Za-z]", text))
-        )
+        size, baseline = self.style.size, self.style.baseline
+        text, is_decoded = fonts.decode_text(self.text, self.style.font_name)
         return Word(
-            text=UNSTORABLE_PATTERN.sub("\ufffd", text),
+            text=text,
             box=Box(self.left, baseline - 0.78 * size, self.right, baseline + 0.22 * size),
             baseline=baseline,
             size=size,
-            is_bold=bool(BOLD_FONT_PATTERN.search(font_name)),
-            is_colored=is_colored,
-            is_trusted=not is_untrusted,
+            is_bold=self.style.is_bold,
+            is_colored=self.style.is_colored,
+            is_monospaced=self.style.is_monospaced,
+            is_trusted=is_decoded and self.style.is_trusted,
             follows_space=self.follows_space,
         )
 
@@ -135,7 +117,9 @@ def extract_words(page: PdfPage) -> list[Word]:
         code = min(pdfium.FPDFText_GetUnicode(handle, index), MAX_CODE_POINT)
         character = "-" if code in HYPHEN_CODES else chr(code)
         if character.isspace():
-            follows_space = follows_space or not pdfium.FPDFText_IsGenerated(handle, index)
+            # PDFium also generates spaces around scripts and operators, where none is printed.
+            ends_with_letter = bool(runs) and runs[-1].text[-1].isalpha() and character == " "
+            follows_space |= ends_with_letter or not pdfium.FPDFText_IsGenerated(handle, index)
             continue
         text_object = pdfium.FPDFText_GetTextObject(handle, index)
         if not text_object:

@@ -7,6 +7,7 @@ import {
   AppText,
   Badge,
   Card,
+  Column,
   Row,
   SelectionMark,
   TextButton,
@@ -58,50 +59,51 @@ export function DraftCard({ draft, isExpanded, onToggleExpanded, onChange, onEdi
   return (
     <Card
       testID="draft-card"
-      gap="sm"
+      padding="none"
       borderColor={isPending && draft.warnings.length > 0 ? 'warningBorder' : 'border'}
-      style={styles.card}
     >
-      <Touchable
-        role="checkbox"
-        aria-checked={draft.isSelected}
-        disabled={!isPending}
-        onPress={toggleSelection}
-        style={styles.heading}
-      >
-        {isPending && <SelectionMark isSelected={draft.isSelected} />}
-        <AppText variant="strong" isFlexible>
-          {getDraftTitle(draft)}
-        </AppText>
-        <Badge {...getStatusBadge(draft)} />
-      </Touchable>
-      {advice ? (
-        <AppText variant="caption" color="warning">
-          {advice}
-        </AppText>
-      ) : null}
-      <DraftContent draft={draft} showsAnswer={!isExpanded} />
-      {isExpanded && <DraftControls draft={draft} onChange={onChange} />}
-      <Row gap="md" style={styles.footer}>
-        <AppText variant="caption" color="textSecondary" isFlexible>
-          {joinDetails(
-            position !== draft.number && `No. ${position}`,
-            subject?.name,
-            draft.topic,
-            `${formatSignedMarks(draft.marks)} / ${formatSignedMarks(-draft.negative)}`,
+      <Column gap="sm" style={styles.content}>
+        <Touchable
+          role="checkbox"
+          aria-checked={draft.isSelected}
+          disabled={!isPending}
+          onPress={toggleSelection}
+          style={styles.heading}
+        >
+          {isPending && <SelectionMark isSelected={draft.isSelected} />}
+          <AppText variant="strong" isFlexible>
+            {getDraftTitle(draft)}
+          </AppText>
+          <Badge {...getStatusBadge(draft)} />
+        </Touchable>
+        {advice ? (
+          <AppText variant="caption" color="warning">
+            {advice}
+          </AppText>
+        ) : null}
+        <DraftContent draft={draft} showsAnswer={!isExpanded} />
+        {isExpanded && <DraftControls draft={draft} onChange={onChange} />}
+        <Row gap="md" style={styles.footer}>
+          <AppText variant="caption" color="textSecondary" isFlexible>
+            {joinDetails(
+              position !== draft.number && `No. ${position}`,
+              subject?.name,
+              draft.topic,
+              `${formatSignedMarks(draft.marks)} / ${formatSignedMarks(-draft.negative)}`,
+            )}
+          </AppText>
+          {isPending && (
+            <TextButton label={isExpanded ? 'Less' : 'More'} onPress={onToggleExpanded} />
           )}
-        </AppText>
-        {isPending && (
-          <TextButton label={isExpanded ? 'Less' : 'More'} onPress={onToggleExpanded} />
-        )}
-        {isPending && <TextButton label="Edit" onPress={onEdit} />}
-      </Row>
+          {isPending && <TextButton label="Edit" onPress={onEdit} />}
+        </Row>
+      </Column>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.xs, paddingBottom: 0 },
+  content: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
   heading: {
     minHeight: sizes.touchTarget,
     marginBottom: -spacing.xs,

@@ -7,7 +7,7 @@ import { getOptionLetter } from '../../../../utils/text';
 
 function OptionChips({ draft }: { draft: Draft }) {
   return (
-    <Row canWrap gap="xs" align="flex-start">
+    <Row canWrap gap="xs">
       {draft.options.map(({ id, text, imageUrl }, index) => {
         const isCorrect = draft.correct.includes(id);
         const color = isCorrect ? 'success' : 'primary';

@@ -24,6 +24,7 @@ export function ReviewFooter({ importId, drafts, questionIds }: Props) {
   const pendingDrafts = drafts.filter(draft => !draft.questionId);
   const selectedCount = pendingDrafts.filter(draft => draft.isSelected).length;
   const canCreateExam = questionIds.length > 0 && questionIds.length <= MAX_EXAM_QUESTION_COUNT;
+  const offersExam = canCreateExam && selectedCount === 0;
 
   async function addToBank() {
     const { addedCount } = await accept.mutateAsync();
@@ -41,13 +42,13 @@ export function ReviewFooter({ importId, drafts, questionIds }: Props) {
     <Row>
       {pendingDrafts.length > 0 && (
         <Button
-          label="Paste answer key"
+          label={offersExam ? 'Paste key' : 'Paste answer key'}
           variant="outline"
           isFlexible
           onPress={() => setIsPastingKey(true)}
         />
       )}
-      {selectedCount === 0 && canCreateExam ? (
+      {offersExam ? (
         <Button
           label="Create a test from these"
           variant="accent"
