@@ -63,6 +63,8 @@ def create_draft(
         parse_marks(question.marks or DEFAULT_MARKS),
         parse_marks(question.negative or "0"),
     )
+    # Random ids keep the original order of the options, and so the key, from students.
+    random_digits = token_hex(4 * len(question.options))
     draft = QuestionDraft(
         id=index,
         number=question.number,
@@ -81,13 +83,12 @@ def create_draft(
         has_digit_labels=bool(question.options) and "1" in question.options[0].label,
         options=[
             {
-                # Random ids keep the original order, and so the key, from students.
-                "id": token_hex(4),
+                "id": random_digits[8 * option_index :][:8],
                 "text": option.text,
                 "image_url": store_image(option.figure),
                 "keeps_position": is_summary_option(option.text),
             }
-            for option in question.options
+            for option_index, option in enumerate(question.options)
         ],
         keeps_option_order=requires_option_order(
             [option.text for option in question.options], has_image=bool(question.figure)

@@ -40,7 +40,7 @@ def load_drafts(import_id: UUID, draft_ids: Sequence[int] | None = None) -> list
     if draft_ids is not None:
         statement = statement.where(StoredDraft.id.in_(draft_ids))
     documents = db.session.scalars(statement.order_by(StoredDraft.id))
-    return [QuestionDraft.model_validate_json(document) for document in documents]
+    return DRAFTS_ADAPTER.validate_json(f"[{','.join(documents)}]")
 
 
 def save_drafts(import_id: UUID, drafts: list[QuestionDraft]) -> None:

@@ -2,10 +2,12 @@
 
 from collections.abc import Sequence
 from functools import lru_cache, reduce
+from io import BytesIO
 
 from PIL import Image, ImageChops
 from pypdfium2 import PdfDocument
 
+from chalkline.images.encoding import EncodedImage
 from chalkline.question_imports.pdf.geometry import Area, Box, merge_boxes
 
 PIXELS_PER_POINT = 2
@@ -14,6 +16,7 @@ MARGIN_POINTS = 1.5
 PADDING_PIXELS = 10
 # Taller blank space is left out of a crop.
 MAX_GAP_POINTS = 16
+POSTERIZED_LEVELS = [round(value / 17) * 17 for value in range(256)]
 
 
 def merge_strips(areas: Sequence[Area]) -> list[Area]:
@@ -51,16 +54,27 @@ def remove_color(picture: Image.Image) -> Image.Image:
     return darkest.point([max(0, 2 * value - 255) for value in range(256)])
 
 
+def encode_text_picture(picture: Image.Image) -> EncodedImage:
+    """For print, 16 levels without loss are smaller and several times faster than lossy WebP."""
+    picture.thumbnail((MAX_PAGE_SIDE_PIXELS, MAX_PAGE_SIDE_PIXELS))
+    posterized = picture.point(POSTERIZED_LEVELS * len(picture.getbands()))
+    output = BytesIO()
+    posterized.save(output, "WEBP", lossless=True, quality=0, method=0)
+    return EncodedImage(output.getvalue(), *picture.size)
+
+
 class PageRenderer:
     def __init__(self, document: PdfDocument) -> None:
         self.document = document
-        self.get_page_picture = lru_cache(maxsize=3)(self.render_page)
+        self.get_page_picture = lru_cache(maxsize=2)(self.render_page)
 
     def render_page(self, page_index: int) -> tuple[Image.Image, float]:
         page = self.document[page_index]
         scale = min(PIXELS_PER_POINT, MAX_PAGE_SIDE_PIXELS / max(page.get_size()))
         # Annotations are left out, because a highlight or a note may mark the answer.
-        picture = page.render(scale=scale, draw_annots=False, may_draw_forms=False).to_pil()
+        picture = page.render(
+            scale=scale, draw_annots=False, may_draw_forms=False, rev_byteorder=True
+        ).to_pil()
         page.close()
         return picture, scale
 

@@ -23,7 +23,7 @@ from chalkline.question_imports.pdf.assembly import CropPlan
 from chalkline.question_imports.pdf.blocks import split_blocks
 from chalkline.question_imports.pdf.boilerplate import remove_boilerplate
 from chalkline.question_imports.pdf.columns import split_columns
-from chalkline.question_imports.pdf.crops import PageRenderer, remove_color
+from chalkline.question_imports.pdf.crops import PageRenderer, encode_text_picture, remove_color
 from chalkline.question_imports.pdf.geometry import Box, GraphicKind, Region
 from chalkline.question_imports.pdf.graphic_extraction import extract_graphics
 from chalkline.question_imports.pdf.graphics import GraphicIndex
@@ -84,9 +84,10 @@ def save_pictures(
     question: ParsedQuestion, pictures: Sequence[Image.Image | None], output_directory: Path
 ) -> None:
     """`pictures` holds the printed crop, the stem's figure, and then each option's figure."""
+    encode_picture = encode_image if any(pictures[1:]) else encode_text_picture
 
     def save_picture(picture: Image.Image) -> ImageFile:
-        encoded, name = encode_image(picture), f"{uuid4().hex}.webp"
+        encoded, name = encode_picture(picture), f"{uuid4().hex}.webp"
         (output_directory / name).write_bytes(encoded.data)
         return ImageFile(name, encoded.width, encoded.height)
 
@@ -115,7 +116,7 @@ def render_crops(
                 pictures[0] = remove_color(pictures[0])
             pending.append(executor.submit(save_pictures, question, pictures, output_directory))
             # Waiting bounds the memory that unencoded pictures take.
-            if len(pending) > 4 * ENCODER_THREAD_COUNT:
+            if len(pending) > 2 * ENCODER_THREAD_COUNT:
                 pending.popleft().result()
             report_progress(index / len(planned))
         for future in pending:

@@ -28,14 +28,22 @@ def format_script(text: str, *, is_raised: bool) -> str:
     return rf"\({'^' if is_raised else '_'}{{{escaped}}}\)"
 
 
+def get_gap(word: Word, base: Word) -> float:
+    return max(word.box.left - base.box.right, base.box.left - word.box.right)
+
+
 def is_script_of(word: Word, base: Word) -> bool:
-    gap = max(word.box.left - base.box.right, base.box.left - word.box.right)
     return (
         word.size <= MAX_SIZE_RATIO * base.size
         and MIN_OFFSET_EMS < abs(word.baseline - base.baseline) / base.size < MAX_OFFSET_EMS
-        and gap < MAX_GAP_EMS * base.size
+        and get_gap(word, base) < MAX_GAP_EMS * base.size
         and not re.fullmatch(r"\d+\.|\([A-Z]\)", word.text)
     )
+
+
+def rank_base(word: Word, base: Word) -> float:
+    """The nearest base wins. Between two that both touch `word`, the left one does."""
+    return max(get_gap(word, base), 0) + (0.15 * base.size if base.box.left > word.box.left else 0)
 
 
 def continues_script(word: Word, script: Word) -> bool:
@@ -65,7 +73,7 @@ def attach_scripts(words: Sequence[Word]) -> list[Word]:
         elif candidates := [
             item for item in neighbours if item.size >= larger_size and is_script_of(word, item)
         ]:
-            bases[word] = min(candidates, key=lambda base: abs(word.box.left - base.box.right))
+            bases[word] = min(candidates, key=lambda base: rank_base(word, base))
             groups[word] = [word]
 
     result = [word for word in words if word not in groups]
