@@ -78,11 +78,12 @@ def collect_sequence(first: Label, later_labels: Sequence[Label]) -> list[Label]
         candidates.append(label)
 
     sequence = [first]
-    while label := find_successor(sequence[-1], candidates):
+    while successor := find_successor(sequence[-1], candidates):
         # After four aligned labels, a fifth one inside a sentence is part of the text.
-        if len(sequence) >= 4 and not label.position and all(item.position for item in sequence):
+        is_complete = len(sequence) >= 4 and all(item.position for item in sequence)
+        if is_complete and not successor.position:
             break
-        sequence.append(label)
+        sequence.append(successor)
     return sequence
 
 

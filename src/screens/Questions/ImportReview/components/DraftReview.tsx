@@ -118,6 +118,8 @@ export function DraftReview({ questionImport, isStale, onRefresh }: Props) {
       }
     >
       <List
+        // FlashList throws if a row reports its layout after a filter has shortened the list.
+        key={chipBarProps.value}
         items={visibleDrafts}
         getKey={draft => String(draft.id)}
         renderItem={renderDraft}
