@@ -1,4 +1,12 @@
-import { chooseFile, confirmDialog, expectText, findField, pressButton, pressChoice, selectTab } from '../support/controls';
+import {
+  chooseFile,
+  confirmDialog,
+  expectText,
+  findField,
+  pressButton,
+  pressChoice,
+  selectTab,
+} from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { buildDemoPaper } from '../support/questionImports';
 

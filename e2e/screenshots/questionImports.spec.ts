@@ -3,7 +3,12 @@ import { chooseFile, expectText, findField, pressButton, selectTab } from '../su
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 import { buildDemoPaper } from '../support/questionImports';
-import { captureScreen, captureScreenStates, scrollDown, waitUntilLoaded } from '../support/screenshots';
+import {
+  captureScreen,
+  captureScreenStates,
+  scrollDown,
+  waitUntilLoaded,
+} from '../support/screenshots';
 
 const PARSING_TIMEOUT = { timeout: 30_000 };
 const SHEET = String.raw`Question;A;B;C;D;Answer;Subject
@@ -16,7 +21,9 @@ captureScreenStates('import-questions', { role: 'teacher', screen: 'ImportQuesti
 captureScreenStates('import-review', {
   role: 'teacher',
   screen: 'ImportReview',
-  getParams: async (teacher: Account) => ({ importId: (await teacher.get('/questions/imports')).items[0].id }),
+  getParams: async (teacher: Account) => ({
+    importId: (await teacher.get('/questions/imports')).items[0].id,
+  }),
 });
 
 test('import-paper', async ({ institute, openPhone }) => {
@@ -29,7 +36,9 @@ test('import-paper', async ({ institute, openPhone }) => {
     await route.continue();
   });
   const json = { id: '', fileName: 'mock-8-physics.pdf', status: 'parsing', progress: 0.45 };
-  await page.route(`${API_URL}/questions/imports/*`, route => route.fulfill({ json, headers: { 'x-request-id': '1', 'access-control-expose-headers': '*' } }));
+  await page.route(`${API_URL}/questions/imports/*`, route =>
+    route.fulfill({ json, headers: { 'x-request-id': '1', 'access-control-expose-headers': '*' } }),
+  );
   await chooseFile(page, () => pressButton(page, /^PDF paper/), await buildDemoPaper());
   await expectText(page, '45%');
   await captureScreen(page, 'import-parsing');
@@ -69,7 +78,11 @@ test('import-other-sources', async ({ institute, openPhone }) => {
   await pressButton(page, 'Choose another file');
 
   await pressButton(page, /^Photo/);
-  await chooseFile(page, () => pressButton(page, 'Take a photo'), 'dev/fakeApi/fixtures/picture.png');
+  await chooseFile(
+    page,
+    () => pressButton(page, 'Take a photo'),
+    'dev/fakeApi/fixtures/picture.png',
+  );
   await expectText(page, 'Remove picture');
   await scrollDown(page, 280);
   await captureScreen(page, 'import-photo');

@@ -84,3 +84,8 @@ def test_bold_option_is_an_uncertain_answer_that_the_crop_shows(builder, parse_p
     [question] = parse_paper(builder)
     assert question.answer.option_indexes == (1,)
     assert set(question.warnings) == {"answer_uncertain", "answer_visible"}
+
+
+def test_digit_answer_to_a_stem_that_asks_for_no_number_is_marked(builder, parse_paper):
+    builder.add_lines("1. Assertion: Iron rusts. Reason: It reacts with oxygen.", "Answer (2)")
+    assert parse_paper(builder)[0].warnings == ["answer_uncertain"]

@@ -106,3 +106,23 @@ def test_rare_option_count_is_marked(builder, parse_paper):
     for number in range(1, 7):
         builder.add_question(f"{number}. Which metal?", OPTIONS[: 3 if number == 6 else 4])
     assert parse_paper(builder)[5].warnings == ["options_uncertain"]
+
+
+def test_missing_label_does_not_shift_the_key(builder, parse_paper):
+    builder.add_lines("1. Which metal?", "(a) iron", "(b) zinc", "lead", "(d) tin", "Answer: (d)")
+    [question] = parse_paper(builder)
+    assert question.options[question.answer.option_indexes[0]].text == "tin"
+    assert "options_uncertain" in question.warnings
+
+
+def test_number_without_its_full_stop_continues_the_sequence(builder, parse_paper):
+    for number in ("1.", "2&nbsp;&nbsp;&nbsp;", "3."):
+        builder.add_question(f"{number} Which metal?", OPTIONS)
+    assert list_texts(parse_paper(builder)) == ["Which metal?"] * 3
+
+
+def test_instructions_with_sub_items_are_not_questions(builder, parse_paper):
+    builder.add_lines("1. The test has two sections:", "(a) Physics", "(b) Chemistry")
+    builder.add_lines("2. Use a blue pen.", "3. Calculators are not allowed.")
+    builder.add_question("1. Which metal?", OPTIONS)
+    assert list_texts(parse_paper(builder)) == ["Which metal?"]

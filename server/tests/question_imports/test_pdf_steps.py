@@ -8,6 +8,7 @@ from chalkline.question_imports.pdf.chapters import split_chapters
 from chalkline.question_imports.pdf.columns import split_columns
 from chalkline.question_imports.pdf.crops import merge_strips
 from chalkline.question_imports.pdf.figures import separate_figures
+from chalkline.question_imports.pdf.fonts import decode_text
 from chalkline.question_imports.pdf.geometry import Area, Box, Region, Word, join_words
 from chalkline.question_imports.pdf.key_tables import is_key_row
 from chalkline.question_imports.pdf.lines import build_lines
@@ -45,8 +46,8 @@ def create_lines(*texts):
 
 
 def test_script_before_its_base_is_attached():
-    [line] = build_lines(create_page(("14", 40, 196, 7), ("C", 47, 200)))
-    assert line.text == "¹⁴C"
+    [line] = build_lines(create_page(("of", 27, 200), ("14", 40, 196, 7), ("C", 47, 200)))
+    assert line.text == "of ¹⁴C"
 
 
 def test_script_of_a_script_is_untrusted():
@@ -151,3 +152,14 @@ def test_crop_omits_tall_blank_space():
     page = create_page()
     areas = [Area(page, Box(40, top, 200, top + 10)) for top in (100, 114, 400)]
     assert [strip.box.height for strip in merge_strips(areas)] == [24, 10]
+
+
+def test_symbol_font_codes_become_unicode():
+    assert decode_text("\uf06d\uf03d\uf057\uf0b4\uf0bb\uf0ce\uf0de", "SymbolMT") == (
+        "μ=Ω×≈∈⇒",
+        True,
+    )
+
+
+def test_private_use_character_of_another_font_is_untrusted():
+    assert decode_text("\uf06d", "Custom")[1] is False
