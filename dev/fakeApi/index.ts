@@ -4,6 +4,7 @@ import { registerAuthRoutes } from './routes/auth';
 import { registerExamRoutes } from './routes/exams';
 import { registerInstituteRoutes } from './routes/institutes';
 import { registerProctoringRoutes } from './routes/proctoring';
+import { registerQuestionImportRoutes } from './routes/questionImports';
 import { registerQuestionRoutes } from './routes/questions';
 
 /** The in-memory API of Jest and of the preview's `?api=fake`. It applies none of the server's rules. */
@@ -14,6 +15,7 @@ export function createFakeApi(): FakeServer {
   registerExamRoutes(server);
   registerInstituteRoutes(server);
   registerProctoringRoutes(server);
+  registerQuestionImportRoutes(server);
   registerQuestionRoutes(server);
   return server;
 }

@@ -8,6 +8,7 @@ import { imagePicker } from './imagePicker';
 import { network } from './network';
 import { proctoring } from './proctoring';
 import { secureStorage } from './secureStorage';
+import { textRecognizer } from './textRecognizer';
 
 export const browserPlatform: PlatformAdapters = {
   appState,
@@ -22,4 +23,5 @@ export const browserPlatform: PlatformAdapters = {
   secureStorage,
   storage: createAsyncStorage('chalkline'),
   supportsNativeAnimation: false,
+  textRecognizer,
 };

@@ -13,6 +13,9 @@ import { ProctorReportScreen } from '../screens/Monitor/ProctorReport';
 import { ContactInstituteScreen } from '../screens/More/ContactInstitute';
 import { MenuScreen } from '../screens/More/Menu';
 import { SwitchInstituteScreen } from '../screens/More/SwitchInstitute';
+import { DraftEditorScreen } from '../screens/Questions/DraftEditor';
+import { ImportQuestionsScreen } from '../screens/Questions/ImportQuestions';
+import { ImportReviewScreen } from '../screens/Questions/ImportReview';
 import { QuestionBankScreen } from '../screens/Questions/QuestionBank';
 import { QuestionEditorScreen } from '../screens/Questions/QuestionEditor';
 import type { RootParamList, ScreenProps } from './types';
@@ -22,12 +25,15 @@ export type ScreenName = Exclude<keyof RootParamList, 'Tabs'>;
 /** Metro inlines each import at its use, so a screen's module loads when it is first opened. */
 export const SCREEN_GETTERS = {
   ContactInstitute: () => ContactInstituteScreen,
+  DraftEditor: () => DraftEditorScreen,
   ExamBuilder: () => ExamBuilderScreen,
   ExamDetail: () => ExamDetailScreen,
   ExamPlayer: () => ExamPlayerScreen,
   ExamPreview: () => ExamPreviewScreen,
   Exams: () => ExamListScreen,
   ExamStart: () => ExamStartScreen,
+  ImportQuestions: () => ImportQuestionsScreen,
+  ImportReview: () => ImportReviewScreen,
   LiveMonitor: () => LiveMonitorScreen,
   More: () => MenuScreen,
   ProctorReport: () => ProctorReportScreen,

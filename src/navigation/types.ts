@@ -20,12 +20,15 @@ export type RootParamList = TabParamList & {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   ContactInstitute: undefined;
+  DraftEditor: { importId: string; draft: Schemas['QuestionDraft'] };
   /** `exam` edits that exam. `initialValues` pre-fills a new one. */
   ExamBuilder: { exam?: Schemas['ExamResponse']; initialValues?: Partial<Schemas['ExamResponse']> };
   ExamDetail: { examId: string };
   ExamPlayer: { attemptId: string };
   ExamPreview: { title: string; paper: Schemas['PreviewRequest'] };
   ExamStart: { examId: string };
+  ImportQuestions: { subjectId?: string };
+  ImportReview: { importId: string };
   LiveMonitor: { examId: string };
   ProctorReport: { attemptId: string };
   /** `question` edits that question. `initialValues` pre-fills a new one. */

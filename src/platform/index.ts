@@ -8,6 +8,7 @@ import type { ImagePicker } from './imagePicker';
 import type { NetworkMonitor } from './network';
 import type { ProctoringDevice } from './proctoring';
 import type { KeyValueStorage, SecureStorage } from './storage';
+import type { TextRecognizer } from './textRecognizer';
 
 /** The device capabilities. Each entry point passes its own implementations to App. */
 export interface PlatformAdapters {
@@ -23,4 +24,5 @@ export interface PlatformAdapters {
   secureStorage: SecureStorage;
   storage: KeyValueStorage;
   supportsNativeAnimation: boolean;
+  textRecognizer: TextRecognizer;
 }

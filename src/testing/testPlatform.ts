@@ -48,5 +48,6 @@ export function createTestPlatform() {
     },
     storage: createMemoryStorage(),
     supportsNativeAnimation: false,
+    textRecognizer: { recognizeText: jest.fn() },
   } satisfies PlatformAdapters;
 }

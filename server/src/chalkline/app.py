@@ -38,6 +38,7 @@ ROUTE_MODULES = (
     "institutes.routes",
     "members.routes",
     "proctoring.routes",
+    "question_imports.routes",
     "questions.routes",
     "results.routes",
 )
@@ -50,6 +51,7 @@ HANDLER_MODULES = (
     "proctoring.events",
     "proctoring.presence",
     "proctoring.tasks",
+    "question_imports.tasks",
     "results.tasks",
 )
 

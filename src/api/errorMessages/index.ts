@@ -2,11 +2,15 @@ import { AppError } from '../../services/errors';
 import { commonMessages } from './common';
 import { examMessages } from './exams';
 import { memberMessages } from './members';
+import { questionImportMessages } from './questionImports';
+import { tableMessages } from './tables';
 
 const MESSAGES_BY_CODE: Record<string, string> = {
   ...commonMessages,
   ...examMessages,
   ...memberMessages,
+  ...questionImportMessages,
+  ...tableMessages,
 };
 
 export function getCodeMessage(code: string): string {

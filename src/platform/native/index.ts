@@ -9,6 +9,7 @@ import { imagePicker } from './imagePicker';
 import { createNetworkMonitor } from './network';
 import { proctoring } from './proctoring';
 import { secureStorage } from './secureStorage';
+import { textRecognizer } from './textRecognizer';
 import NativeBootClock from './specs/NativeBootClock';
 
 export function createNativePlatform(apiUrl: string): PlatformAdapters {
@@ -25,5 +26,6 @@ export function createNativePlatform(apiUrl: string): PlatformAdapters {
     secureStorage,
     storage: createAsyncStorage('chalkline'),
     supportsNativeAnimation: true,
+    textRecognizer,
   };
 }

@@ -1,10 +1,12 @@
 """The Celery application. Schedules are database rows that periodic tasks poll."""
 
+import gc
 from collections.abc import Callable
 from enum import StrEnum
 from typing import Any
 
 from celery import Celery, Task, shared_task
+from celery.signals import worker_process_init
 from flask import Flask
 from kombu import Queue
 
@@ -39,6 +41,12 @@ def schedule_task(
         return function
 
     return register_task
+
+
+@worker_process_init.connect
+def tune_garbage_collector(**_arguments: Any) -> None:
+    gc.freeze()
+    gc.set_threshold(20_000, 20, 100)
 
 
 def configure_celery(app: Flask, settings: Settings) -> None:
