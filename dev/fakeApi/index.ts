@@ -11,6 +11,7 @@ import { registerMemberRoutes } from './routes/members';
 import { registerNotificationRoutes } from './routes/notifications';
 import { registerPlannerRoutes } from './routes/planner';
 import { registerProctoringRoutes } from './routes/proctoring';
+import { registerQuestionImportRoutes } from './routes/questionImports';
 import { registerQuestionRoutes } from './routes/questions';
 import { registerReportRoutes } from './routes/reports';
 
@@ -29,6 +30,7 @@ export function createFakeApi(): FakeServer {
   registerNotificationRoutes(server);
   registerPlannerRoutes(server);
   registerProctoringRoutes(server);
+  registerQuestionImportRoutes(server);
   registerQuestionRoutes(server);
   registerReportRoutes(server);
   return server;

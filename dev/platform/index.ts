@@ -11,6 +11,7 @@ import { network } from './network';
 import { proctoring } from './proctoring';
 import { notifier } from './notifier';
 import { secureStorage } from './secureStorage';
+import { textRecognizer } from './textRecognizer';
 
 export const browserPlatform: PlatformAdapters = {
   appState,
@@ -28,4 +29,5 @@ export const browserPlatform: PlatformAdapters = {
   secureStorage,
   storage: createAsyncStorage('chalkline'),
   supportsNativeAnimation: false,
+  textRecognizer,
 };

@@ -41,6 +41,9 @@ import { MemberListScreen } from '../screens/People/MemberList';
 import { StudentImportScreen } from '../screens/People/StudentImport';
 import { PlannerScreen } from '../screens/Planner';
 import { ProgressScreen } from '../screens/Progress';
+import { DraftEditorScreen } from '../screens/Questions/DraftEditor';
+import { ImportQuestionsScreen } from '../screens/Questions/ImportQuestions';
+import { ImportReviewScreen } from '../screens/Questions/ImportReview';
 import { QuestionBankScreen } from '../screens/Questions/QuestionBank';
 import { QuestionEditorScreen } from '../screens/Questions/QuestionEditor';
 import { ReportViewerScreen } from '../screens/Reports/ReportViewer';
@@ -65,6 +68,7 @@ export const SCREEN_GETTERS = {
   DoubtGroups: () => DoubtGroupsScreen,
   DoubtThread: () => DoubtThreadScreen,
   Downloads: () => DownloadsScreen,
+  DraftEditor: () => DraftEditorScreen,
   ExamAlerts: () => ExamAlertsScreen,
   ExamAnalysis: () => ExamAnalysisScreen,
   ExamBuilder: () => ExamBuilderScreen,
@@ -74,6 +78,8 @@ export const SCREEN_GETTERS = {
   Exams: () => ExamListScreen,
   ExamStart: () => ExamStartScreen,
   Fees: () => InvoiceListScreen,
+  ImportQuestions: () => ImportQuestionsScreen,
+  ImportReview: () => ImportReviewScreen,
   InstituteSettings: () => InstituteSettingsScreen,
   InvoiceDetail: () => InvoiceDetailScreen,
   LatestResult: () => LatestResultScreen,

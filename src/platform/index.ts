@@ -11,6 +11,7 @@ import type { NetworkMonitor } from './network';
 import type { ProctoringDevice } from './proctoring';
 import type { Notifier } from './notifier';
 import type { KeyValueStorage, SecureStorage } from './storage';
+import type { TextRecognizer } from './textRecognizer';
 
 /** The device capabilities. Each entry point passes its own implementations to App. */
 export interface PlatformAdapters {
@@ -29,4 +30,5 @@ export interface PlatformAdapters {
   secureStorage: SecureStorage;
   storage: KeyValueStorage;
   supportsNativeAnimation: boolean;
+  textRecognizer: TextRecognizer;
 }

@@ -53,5 +53,6 @@ export function createTestPlatform() {
     },
     storage: createMemoryStorage(),
     supportsNativeAnimation: false,
+    textRecognizer: { recognizeText: jest.fn() },
   } satisfies PlatformAdapters;
 }

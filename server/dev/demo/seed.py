@@ -7,6 +7,7 @@ from dev.demo.fees import seed_fees
 from dev.demo.notifications import seed_delivery_history
 from dev.demo.people import seed_people
 from dev.demo.proctoring import seed_running_exam
+from dev.demo.question_imports import seed_question_import
 from dev.demo.questions import seed_questions
 
 
@@ -18,3 +19,4 @@ def seed_demo_data() -> None:
     seed_fees(demo)
     seed_content(demo)
     seed_doubts(demo)
+    seed_question_import(demo)

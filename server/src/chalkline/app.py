@@ -48,6 +48,7 @@ ROUTE_MODULES = (
     "notifications.routes",
     "planner.routes",
     "proctoring.routes",
+    "question_imports.routes",
     "questions.routes",
     "reports.routes",
     "results.routes",
@@ -65,6 +66,7 @@ HANDLER_MODULES = (
     "proctoring.events",
     "proctoring.presence",
     "proctoring.tasks",
+    "question_imports.tasks",
     "results.tasks",
 )
 

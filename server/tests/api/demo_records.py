@@ -22,6 +22,7 @@ ID_QUERIES = {
     "exam": "SELECT exam_id FROM attempts WHERE id = :attempt",
     "question": "SELECT question_id FROM doubts WHERE id = :doubt",
     "recording": "SELECT id FROM doubt_recordings",
+    "import": "SELECT id FROM question_imports",
     "image": "SELECT id FROM images WHERE NOT is_private",
     "proctorImage": "SELECT id FROM images WHERE is_private",
     "notification": "SELECT id FROM notifications WHERE member_id = :member",

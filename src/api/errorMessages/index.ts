@@ -5,6 +5,7 @@ import { doubtMessages } from './doubts';
 import { examMessages } from './exams';
 import { invoiceMessages } from './invoices';
 import { memberMessages } from './members';
+import { questionImportMessages } from './questionImports';
 import { tableMessages } from './tables';
 
 const MESSAGES_BY_CODE: Record<string, string> = {
@@ -14,6 +15,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   ...examMessages,
   ...invoiceMessages,
   ...memberMessages,
+  ...questionImportMessages,
   ...tableMessages,
 };
 

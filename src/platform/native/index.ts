@@ -12,6 +12,7 @@ import { createNetworkMonitor } from './network';
 import { proctoring } from './proctoring';
 import { createNotifier } from './notifier';
 import { secureStorage } from './secureStorage';
+import { textRecognizer } from './textRecognizer';
 import NativeBootClock from './specs/NativeBootClock';
 
 export function createNativePlatform(apiUrl: string): PlatformAdapters {
@@ -31,5 +32,6 @@ export function createNativePlatform(apiUrl: string): PlatformAdapters {
     secureStorage,
     storage: createAsyncStorage('chalkline'),
     supportsNativeAnimation: true,
+    textRecognizer,
   };
 }

@@ -63,5 +63,8 @@ class Question(QuestionContent, InstituteRecord):
         ),
     )
 
+    # The text read from a question that was added as printed. It serves only the search.
+    printed_text: Mapped[str | None]
+    fingerprint: Mapped[str | None] = mapped_column(index=True)
     source: Mapped[QuestionSource]
     created_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
