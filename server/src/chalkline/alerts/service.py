@@ -12,7 +12,7 @@ from chalkline.core.database import db
 from chalkline.core.pagination import Page, fetch_page
 from chalkline.exams.models import Exam
 from chalkline.exams.service import load_exam
-from chalkline.members.models import BatchMember, Member
+from chalkline.members.models import NAME_ORDER, BatchMember, Member
 from chalkline.members.scope import select_visible_batch_ids
 from chalkline.messaging.models import DeliveryStatus
 
@@ -41,11 +41,18 @@ def serialize_alert(alert: Alert, member_name: str) -> AlertResponse:
 
 def list_alerts(actor: Actor, exam_id: UUID, query: AlertQuery) -> Page[AlertResponse]:
     is_visible = build_visibility_condition(actor, load_exam(actor, exam_id))
-    # PostgreSQL drops an outer join from the count query, but not an inner one.
-    statement = select(Alert, Member.name).outerjoin_from(Alert, Member).where(is_visible)
+    conditions = [is_visible]
     if query.status:
-        statement = statement.where(Alert.status == query.status)
-    return fetch_page(statement, query, order_by=[Member.name, Alert.id], serialize=serialize_alert)
+        conditions.append(Alert.status == query.status)
+    return fetch_page(
+        select(Alert, Member.name)
+        .join_from(Alert, Member)
+        .where(Member.institute_id == actor.institute_id, *conditions),
+        query,
+        order_by=[*NAME_ORDER, Alert.id],
+        serialize=serialize_alert,
+        count_statement=select(func.count(Alert.id)).where(*conditions),
+    )
 
 
 def summarize_alerts(actor: Actor, exam_id: UUID) -> AlertSummary:

@@ -31,6 +31,8 @@ from chalkline.core.clock import get_current_time
 from chalkline.core.errors import ApiError, ConflictError, NotFoundError
 
 AUTOCOMMIT_BIND = "autocommit"
+# JIT compilation takes longer than any query here runs. With less work_mem, reports sort on disk.
+CONNECTION_OPTIONS = "-c timezone=UTC -c jit=off -c work_mem=32MB"
 FOREIGN_KEY_VIOLATION = "23503"
 COMMIT_CALLBACKS_KEY = "commit_callbacks"
 ADVISORY_LOCK = text("SELECT pg_advisory_xact_lock(hashtextextended(:key, 0))")
@@ -82,8 +84,7 @@ def configure_database(app: Flask, settings: Settings) -> None:
         "max_overflow": 0,
         "pool_timeout": 10,
         "hide_parameters": True,
-        # JIT compilation takes longer than any query here runs.
-        "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
+        "connect_args": {"connect_timeout": 5, "options": CONNECTION_OPTIONS},
     }
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = engine_options
     app.config["SQLALCHEMY_BINDS"] = {

@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, func, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from chalkline.core.access import Role
@@ -36,6 +36,14 @@ class Member(InstituteRecord):
         UniqueConstraint("phone", "institute_id", name="uq_members_phone"),
         CheckConstraint("email IS NOT NULL OR phone IS NOT NULL", name="has_contact"),
         Index("ix_members_name", "institute_id", text("lower(name)"), "id"),
+        Index(
+            "ix_members_search",
+            "name",
+            "email",
+            "phone",
+            postgresql_using="gin",
+            postgresql_ops=dict.fromkeys(["name", "email", "phone"], "gin_trgm_ops"),
+        ),
     )
 
     # Sessions refer to the member by this value, so replacing it ends all of them.
@@ -51,3 +59,7 @@ class Member(InstituteRecord):
     @property
     def batch_ids(self) -> list[UUID]:
         return [link.batch_id for link in self.batch_links]
+
+
+# Within one institute, PostgreSQL reads this order from ix_members_name.
+NAME_ORDER = (func.lower(Member.name, type_=Text), Member.id)

@@ -1,7 +1,7 @@
 import re
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, Text, delete, exists, func, or_, select
+from sqlalchemy import ColumnElement, delete, exists, or_, select
 from sqlalchemy.orm import selectinload
 
 from chalkline.core.access import Actor, Role
@@ -13,7 +13,7 @@ from chalkline.core.realtime import get_member_room, socketio
 from chalkline.institutes.models import Institute
 from chalkline.institutes.schemas import InstituteCreate
 from chalkline.institutes.service import load_institute
-from chalkline.members.models import BatchMember, ClassroomTeacher, Member, MemberStatus
+from chalkline.members.models import NAME_ORDER, BatchMember, ClassroomTeacher, Member, MemberStatus
 from chalkline.members.schemas import MemberCreate, MemberQuery, MemberResponse, MemberUpdate
 from chalkline.members.scope import authorize_batches
 
@@ -50,7 +50,7 @@ def list_members(actor: Actor, query: MemberQuery) -> Page[MemberResponse]:
     return fetch_page(
         statement,
         query,
-        order_by=[func.lower(Member.name, type_=Text), Member.id],
+        order_by=NAME_ORDER,
         serialize=MemberResponse.model_validate,
     )
 

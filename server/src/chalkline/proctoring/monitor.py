@@ -18,7 +18,6 @@ from sqlalchemy import (
     func,
     literal,
     select,
-    union,
 )
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import aliased
@@ -31,7 +30,7 @@ from chalkline.core.database import db
 from chalkline.core.pagination import Page, PageQuery, fetch_page
 from chalkline.exams.models import ExamBatch
 from chalkline.exams.service import load_exam
-from chalkline.members.models import BatchMember, Member, MemberStatus
+from chalkline.members.models import NAME_ORDER, BatchMember, Member, MemberStatus
 from chalkline.members.scope import select_visible_batch_ids
 from chalkline.proctoring.models import IdentityReview, Presence, ProctorEvent, ProctorEventType
 from chalkline.proctoring.schemas import MonitorRow, MonitorSummary
@@ -63,8 +62,6 @@ SELECT_ROWS = select(
     LAST_PRESENCE_AT.label("last_seen_at"),
 ).select_from(Member)
 
-NAME_ORDER = (func.lower(Member.name, type_=Text), Member.id)
-
 
 @lru_cache(maxsize=256)
 def select_monitored_member_ids(actor: Actor, exam_id: UUID) -> Select[UUID]:
@@ -72,19 +69,23 @@ def select_monitored_member_ids(actor: Actor, exam_id: UUID) -> Select[UUID]:
     assigned_ids = (
         select(BatchMember.member_id)
         .join(ExamBatch, ExamBatch.batch_id == BatchMember.batch_id)
-        .join(Member)
         .where(
-            ExamBatch.exam_id == exam_id,
-            ExamBatch.batch_id.in_(select_visible_batch_ids(actor)),
-            Member.role == Role.STUDENT,
-            Member.status == MemberStatus.ACTIVE,
+            ExamBatch.exam_id == exam_id, ExamBatch.batch_id.in_(select_visible_batch_ids(actor))
         )
-        .correlate(None)
     )
-    attempted_ids = select(Attempt.member_id).where(
-        Attempt.exam_id == exam_id, build_visibility_condition(actor)
+    is_assigned = and_(
+        Member.role == Role.STUDENT,
+        Member.status == MemberStatus.ACTIVE,
+        Member.id.in_(assigned_ids),
     )
-    return select(Member.id).where(Member.id.in_(union(assigned_ids, attempted_ids)))
+    has_attempt = exists().where(
+        Attempt.member_id == Member.id,
+        Attempt.exam_id == exam_id,
+        build_visibility_condition(actor),
+    )
+    return select(Member.id).where(
+        Member.institute_id == actor.institute_id, is_assigned | has_attempt
+    )
 
 
 @lru_cache(maxsize=256)
