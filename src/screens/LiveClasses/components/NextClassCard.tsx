@@ -1,0 +1,54 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Radio from 'lucide-react-native/icons/radio';
+import { useLiveClasses } from '../../../api/liveClasses';
+import { Badge, ListRow, Notice, RowGroup, Skeleton } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useServerNow } from '../../../hooks/useServerNow';
+import { joinDetails } from '../../../utils/text';
+import { getStatusBadge, isPastClass } from '../classStatus';
+import { EnterClassButton } from './EnterClassButton';
+
+/** The student's live or next class, for Student Home. */
+export function NextClassCard() {
+  const navigation = useNavigation();
+  const now = useServerNow();
+  const { formatDateTime } = useFormatters();
+  const { data, error, refetch } = useLiveClasses(
+    { view: 'upcoming' },
+    { subscribed: useIsFocused() },
+  );
+  const liveClass = data?.items.find(item => !isPastClass(item, now));
+
+  if (!data) {
+    return error ? (
+      <Notice message="Couldn’t load your classes." action={{ label: 'Retry', onPress: refetch }} />
+    ) : (
+      <Skeleton shape="rows" itemCount={1} />
+    );
+  }
+  if (!liveClass) {
+    return null;
+  }
+  return (
+    <RowGroup>
+      {liveClass.status === 'live' ? (
+        <ListRow
+          icon={Radio}
+          tone="live"
+          title={liveClass.title}
+          subtitle={joinDetails('Live now', liveClass.teacherName)}
+          trailing={<EnterClassButton liveClass={liveClass} isSmall />}
+        />
+      ) : (
+        <ListRow
+          icon={Radio}
+          tone="danger"
+          title={liveClass.title}
+          subtitle={joinDetails('Live class', formatDateTime(liveClass.startsAt))}
+          trailing={<Badge {...getStatusBadge(liveClass, now)} />}
+          onPress={() => navigation.navigate('LiveClassRoom', { liveClassId: liveClass.id })}
+        />
+      )}
+    </RowGroup>
+  );
+}
