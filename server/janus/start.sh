@@ -24,6 +24,8 @@ for template_path in "$(dirname "$0")"/*.jcfg; do
   echo "${config//@JANUS_MEDIA_ADDRESS@/$JANUS_MEDIA_ADDRESS}" >"$config_directory/${template_path##*/}"
 done
 
+# Each peer connection uses several file descriptors.
+ulimit -Sn hard
 janus --configs-folder "$config_directory" --config "$config_directory/janus.jcfg" \
   --interface "$JANUS_MEDIA_ADDRESS" --disable-colors "$@" &
 wait $!

@@ -15,7 +15,11 @@ def move_to_minute(clock):
 def test_join_creates_a_row_with_joined_at(student, live_class):
     live_class.join_class(student)
     [row] = live_class.list_attendance()
-    assert (row["memberId"], row["joinedAt"], row["leftAt"]) == (student.id, "2030-01-15T04:30:00Z", None)
+    assert (row["memberId"], row["joinedAt"], row["leftAt"]) == (
+        student.id,
+        "2030-01-15T04:30:00Z",
+        None,
+    )
 
 
 def test_teacher_has_no_row(teacher, live_class):

@@ -23,7 +23,11 @@ def test_report_counts_attended_and_missed_classes(institute, manager, student):
     hold_class(institute, student)
     hold_class(institute)
     [cells] = list_cells(manager)
-    assert (cells["attendedCount"], cells["missedCount"], cells["recentPercent"]) == ("2", "1", "66.7")
+    assert (cells["attendedCount"], cells["missedCount"], cells["recentPercent"]) == (
+        "2",
+        "1",
+        "66.7",
+    )
 
 
 def test_running_class_is_not_counted_as_missed(institute, manager, student, live_class):
@@ -53,6 +57,12 @@ def test_chart_counts_students_by_band(institute, manager, student):
     hold_class(institute, student)
     bars = read_json(manager.get("/reports/attendance/chart"))["bars"]
     assert [bar["value"] for bar in bars] == ["1", "0", "1"]
+
+
+def test_report_omits_deactivated_students(institute, manager, student):
+    hold_class(institute)
+    read_json(manager.patch(f"/members/{student.id}", status="inactive"))
+    assert list_cells(manager) == []
 
 
 def test_report_omits_other_institutes(institute, student, other_institute):

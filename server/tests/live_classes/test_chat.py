@@ -39,7 +39,9 @@ def test_removed_student_cannot_read_the_history(student, live_class):
 
 
 @pytest.mark.parametrize("changes", [{"status": "inactive"}, {"batchIds": []}])
-def test_loss_of_access_stops_messages_at_once(institute, student, live_class, send_message, changes):
+def test_loss_of_access_stops_messages_at_once(
+    institute, student, live_class, send_message, changes
+):
     institute.create_student(name="Still enrolled")
     socket = live_class.join_class(student)
     read_json(institute.manager.patch(f"/members/{student.id}", **changes))

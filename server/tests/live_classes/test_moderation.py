@@ -1,3 +1,5 @@
+from functools import partial
+
 from chalkline.live_classes.media_server import MediaServerUnavailableError, Publication
 from tests.support.client import read_error, read_json, run_concurrently
 from tests.support.live_classes import AUDIO_OFFER, run_supervisor
@@ -29,10 +31,24 @@ def test_hands_are_listed_in_the_order_raised(institute, student, live_class, cl
     assert [item["name"] for item in room["raisedHands"]] == ["Zoya", "Asha"]
 
 
+def test_newest_state_has_every_hand_that_was_raised_at_once(institute, live_class):
+    students = [institute.create_student() for _ in range(4)]
+    for student in students:
+        live_class.join_class(student)
+    responses = run_concurrently(
+        *(partial(student.put, f"{live_class.path}/hand", isRaised=True) for student in students)
+    )
+    newest_room = max(map(read_json, responses), key=lambda room: room["version"])
+    assert len(newest_room["raisedHands"]) == 4
+
+
 def test_letting_a_student_speak_lowers_their_hand(student, live_class):
     raise_hand(live_class, student)
     room = read_json(live_class.update_participant(student, canSpeak=True))
-    assert (room["raisedHands"], room["speakers"]) == ([], [{"memberId": student.id, "name": "Asha"}])
+    assert (room["raisedHands"], room["speakers"]) == (
+        [],
+        [{"memberId": student.id, "name": "Asha"}],
+    )
 
 
 def test_sixth_speaker_is_refused(institute, student, live_class):

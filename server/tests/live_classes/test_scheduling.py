@@ -30,7 +30,11 @@ def second_week_path(institute, teacher):
 def test_student_sees_a_scheduled_class(institute, student):
     ClassClient(institute, subjectId=institute.subject_id)
     [item] = list_classes(student)
-    assert (item["status"], item["subjectName"], item["teacherName"]) == ("scheduled", "Physics", "Vikram")
+    assert (item["status"], item["subjectName"], item["teacherName"]) == (
+        "scheduled",
+        "Physics",
+        "Vikram",
+    )
 
 
 def test_scheduling_tells_the_classrooms_students(institute, student):
@@ -96,7 +100,9 @@ def test_started_class_cannot_be_cancelled(teacher, live_class):
 
 
 def test_overlap_is_found_in_a_later_week(institute):
-    ClassClient(institute, startsAt=get_time_after(weeks=2), endsAt=get_time_after(weeks=2, hours=1))
+    ClassClient(
+        institute, startsAt=get_time_after(weeks=2), endsAt=get_time_after(weeks=2, hours=1)
+    )
     assert count_overlaps(institute, weekCount=3) == 1
 
 

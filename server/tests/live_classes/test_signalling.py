@@ -31,9 +31,18 @@ def test_student_of_another_classroom_cannot_subscribe(outside_student, live_cla
     assert read_error(response) == (404, "not_found")
 
 
+def test_teacher_of_another_classroom_cannot_join(institute, live_class):
+    other_teacher = institute.create_member(role="teacher")
+    institute.create_classroom("Room 2", teacherIds=[other_teacher.id])
+    assert live_class.get_join_error(other_teacher) == (404, "not_found")
+
+
 def test_speaker_cannot_offer_video(student, live_class):
     live_class.add_speaker(student)
-    assert read_error(student.post(f"{live_class.path}/feeds", sdp=HOST_OFFER)) == (403, "forbidden")
+    assert read_error(student.post(f"{live_class.path}/feeds", sdp=HOST_OFFER)) == (
+        403,
+        "forbidden",
+    )
 
 
 def test_speaker_cannot_announce_a_shared_screen(student, live_class):
@@ -70,6 +79,11 @@ def test_second_phone_cannot_replace_the_feed(teacher, live_class, host_feed_id)
     assert read_error(response) == (409, "publishing_elsewhere")
 
 
+def test_only_its_owner_can_answer_a_subscription(student, teacher, live_class, subscription):
+    path = f"{live_class.path}/subscriptions/{subscription['id']}/answer"
+    assert [member.put(path, sdp="v=0").status_code for member in (teacher, student)] == [404, 204]
+
+
 def test_audio_only_replaces_the_video_subscription(
     student, live_class, host_feed_id, subscription, media_server
 ):
@@ -91,7 +105,9 @@ def test_no_database_connection_is_held_during_signalling(
 
 
 @pytest.mark.parametrize("changes", [{"status": "inactive"}, {"batchIds": []}])
-def test_loss_of_access_closes_the_subscription(manager, student, subscription, media_server, changes):
+def test_loss_of_access_closes_the_subscription(
+    manager, student, subscription, media_server, changes
+):
     read_json(manager.patch(f"/members/{student.id}", **changes))
     run_supervisor()
     media_server.close_connection.assert_called_once()

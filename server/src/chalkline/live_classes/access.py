@@ -1,9 +1,10 @@
 """Who may see a class, and who may be in it."""
 
 from enum import Enum, auto
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select
+from sqlalchemy import ColumnElement, Select, bindparam, or_, select
 
 from chalkline.auth.models import AuthSession
 from chalkline.core.access import Actor, Role
@@ -14,21 +15,19 @@ from chalkline.live_classes.models import LiveClass, LiveClassStatus, PresenceIn
 from chalkline.members.models import BatchMember, ClassroomTeacher, Member, MemberStatus
 from chalkline.members.scope import select_visible_classroom_ids
 
+SELECT_OPEN_INTERVAL_ID = select(PresenceInterval.id).filter_by(
+    live_class_id=bindparam("live_class_id"),
+    member_id=bindparam("member_id"),
+    session_id=bindparam("session_id"),
+    left_at=None,
+)
+
 
 class Lock(Enum):
     """A change to one member's own rows takes SHARED. A change to the room takes EXCLUSIVE."""
 
     SHARED = auto()
     EXCLUSIVE = auto()
-
-
-def select_live_class(live_class_id: UUID, lock: Lock | None) -> Select[LiveClass]:
-    statement = select(LiveClass).filter_by(id=live_class_id)
-    if lock:
-        statement = statement.with_for_update(
-            of=LiveClass, read=lock is Lock.SHARED, key_share=lock is Lock.EXCLUSIVE
-        )
-    return statement.execution_options(populate_existing=True)
 
 
 def build_visibility_condition(actor: Actor) -> ColumnElement[bool]:
@@ -38,9 +37,60 @@ def build_visibility_condition(actor: Actor) -> ColumnElement[bool]:
     return is_own_institute & LiveClass.classroom_id.in_(select_visible_classroom_ids(actor))
 
 
+# The same rule for a statement that has both Member and LiveClass, and so needs no actor.
+MEMBER_HAS_ACCESS = (Member.institute_id == LiveClass.institute_id) & or_(
+    Member.role == Role.MANAGEMENT,
+    select(BatchMember)
+    .join(Batch)
+    .where(BatchMember.member_id == Member.id, Batch.classroom_id == LiveClass.classroom_id)
+    .correlate(Member, LiveClass)
+    .exists(),
+    select(ClassroomTeacher)
+    .filter_by(teacher_id=Member.id, classroom_id=LiveClass.classroom_id)
+    .correlate(Member, LiveClass)
+    .exists(),
+)
+# True while a PresenceInterval's session is signed in as an active member who has access.
+INTERVAL_HAS_ACCESS = (
+    select(AuthSession.id)
+    .join(Member, Member.auth_user_id == AuthSession.auth_user_id)
+    .join(LiveClass, MEMBER_HAS_ACCESS)
+    .where(
+        AuthSession.id == PresenceInterval.session_id,
+        LiveClass.id == PresenceInterval.live_class_id,
+        Member.status == MemberStatus.ACTIVE,
+    )
+    .exists()
+)
+
+
+def apply_lock(statement: Select[LiveClass], lock: Lock | None) -> Select[LiveClass]:
+    if lock:
+        statement = statement.with_for_update(
+            of=LiveClass, read=lock is Lock.SHARED, key_share=lock is Lock.EXCLUSIVE
+        )
+    return statement.execution_options(populate_existing=True)
+
+
+def lock_live_class(live_class_id: UUID, lock: Lock = Lock.EXCLUSIVE) -> LiveClass:
+    """Load a class for work that has no actor."""
+    statement = select(LiveClass).filter_by(id=live_class_id)
+    return db.session.scalars(apply_lock(statement, lock)).one()
+
+
+@cache
+def build_load_statement(lock: Lock | None) -> Select[LiveClass]:
+    statement = (
+        select(LiveClass)
+        .join(Member, MEMBER_HAS_ACCESS)
+        .where(LiveClass.id == bindparam("live_class_id"), Member.id == bindparam("member_id"))
+    )
+    return apply_lock(statement, lock)
+
+
 def load_live_class(actor: Actor, live_class_id: UUID, lock: Lock | None = None) -> LiveClass:
-    statement = select_live_class(live_class_id, lock).where(build_visibility_condition(actor))
-    live_class = db.session.scalar(statement)
+    parameters = {"live_class_id": live_class_id, "member_id": actor.member_id}
+    live_class = db.session.scalar(build_load_statement(lock), parameters)
     if live_class is None:
         raise NotFoundError("LiveClass", live_class_id)
     return live_class
@@ -62,13 +112,13 @@ def load_running_class(actor: Actor, live_class_id: UUID, lock: Lock | None = No
 def load_joined_class(actor: Actor, live_class_id: UUID, lock: Lock | None = None) -> LiveClass:
     """Load a running class that the actor's session has joined and has not left."""
     live_class = load_running_class(actor, live_class_id, lock)
-    interval_ids = select(PresenceInterval.id).filter_by(
-        live_class_id=live_class_id,
-        member_id=actor.member_id,
-        session_id=actor.session_id,
-        left_at=None,
-    )
-    if db.session.scalar(interval_ids) is None:
+    parameters = {
+        "live_class_id": live_class_id,
+        "member_id": actor.member_id,
+        "session_id": actor.session_id,
+    }
+    # A separate statement sees a removal that committed while the first waited for `lock`.
+    if db.session.connection().scalar(SELECT_OPEN_INTERVAL_ID, parameters) is None:
         raise ForbiddenError("not_in_class", f"Send class:join first: id={live_class_id}")
     return live_class
 
@@ -80,28 +130,4 @@ def select_student_ids(classroom_id: UUID) -> Select[UUID]:
         Member.id.in_(enrolled_ids),
         Member.role == Role.STUDENT,
         Member.status == MemberStatus.ACTIVE,
-    )
-
-
-def build_session_access_condition(
-    live_class: LiveClass, session_id: SQLColumnExpression[UUID]
-) -> ColumnElement[bool]:
-    """True while `session_id` is signed in as an active member who may see `live_class`."""
-    enrolments = (
-        select(BatchMember)
-        .join(Batch)
-        .where(BatchMember.member_id == Member.id, Batch.classroom_id == live_class.classroom_id)
-    )
-    allocations = select(ClassroomTeacher).filter_by(
-        teacher_id=Member.id, classroom_id=live_class.classroom_id
-    )
-    return (
-        select(AuthSession.id)
-        .join(Member, Member.auth_user_id == AuthSession.auth_user_id)
-        .where(
-            AuthSession.id == session_id,
-            Member.status == MemberStatus.ACTIVE,
-            (Member.role == Role.MANAGEMENT) | enrolments.exists() | allocations.exists(),
-        )
-        .exists()
     )

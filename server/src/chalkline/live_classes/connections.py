@@ -5,11 +5,11 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, delete, func, select, update
 
 from chalkline.core.database import db, execute_autocommit
 from chalkline.core.errors import ApiError
-from chalkline.live_classes.access import Lock, select_live_class
+from chalkline.live_classes.access import lock_live_class
 from chalkline.live_classes.media_server import get_media_server
 from chalkline.live_classes.models import LiveClass, MediaConnection
 from chalkline.live_classes.room import broadcast_room_state
@@ -58,23 +58,34 @@ def close_connections(connection_ids: list[UUID]) -> None:
             )
 
 
+def acquire_task_lock(key: str) -> bool:
+    """Return False if another worker holds `key`, so that slow runs do not pile up."""
+    statement = select(func.pg_try_advisory_xact_lock(func.hashtextextended(key, 0)))
+    return bool(db.session.scalar(statement))
+
+
 def close_revoked_connections() -> None:
-    rows = execute_autocommit(select(MediaConnection.id).where(MediaConnection.is_revoked))
-    close_connections([row["id"] for row in rows])
+    if acquire_task_lock("close_revoked_connections"):
+        revoked_ids = db.session.scalars(select(MediaConnection.id).filter_by(is_revoked=True))
+        close_connections(list(revoked_ids))
 
 
-def discard_lost_connection(live_class_id: UUID, connection_id: UUID, is_announced: bool) -> None:
-    live_class = db.session.scalars(select_live_class(live_class_id, Lock.EXCLUSIVE)).one()
-    db.session.execute(delete(MediaConnection).filter_by(id=connection_id))
-    if is_announced:
+def discard_lost_connection(connection: MediaConnection) -> None:
+    live_class = lock_live_class(connection.live_class_id)
+    db.session.execute(delete(MediaConnection).filter_by(id=connection.id))
+    if connection.is_announced:
         broadcast_room_state(live_class)
     db.session.commit()
 
 
 def send_keepalives() -> None:
     """Stop at the first failure, so a stalled media server costs the worker one timeout."""
-    rows = execute_autocommit(select(MediaConnection).where(~MediaConnection.is_revoked))
+    if not acquire_task_lock("send_keepalives"):
+        return
+    lost_connections = []
     with log_media_server_failure():
-        for row in rows:
-            if not get_media_server().send_keepalive(row["handle"]):
-                discard_lost_connection(row["live_class_id"], row["id"], row["is_announced"])
+        for connection in db.session.scalars(select(MediaConnection).filter_by(is_revoked=False)):
+            if not get_media_server().send_keepalive(connection.handle):
+                lost_connections.append(connection)
+    for connection in lost_connections:
+        discard_lost_connection(connection)

@@ -17,5 +17,5 @@ def leave_class(actor: Actor, payload: LiveClassReference) -> LiveClassReference
 
 
 @socket_disconnected.connect
-def record_disconnection(_claims: TokenClaims, *, socket_id: str) -> None:
-    presence.record_disconnection(socket_id)
+def record_disconnection(claims: TokenClaims, *, socket_id: str) -> None:
+    presence.record_disconnection(claims.member_id, socket_id)

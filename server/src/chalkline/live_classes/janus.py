@@ -96,7 +96,7 @@ class JanusMediaServer:
             "room": str(room_id),
             "id": str(feed_id),
         }
-        offer = {"type": "offer", "sdp": offer_sdp, "trickle": False}
+        offer = {"type": "offer", "sdp": offer_sdp}
         with self.create_handle() as handle:
             event = self.exchange_message(handle, body=request, jsep=offer)
         return Publication(handle, event["jsep"]["sdp"])
@@ -118,7 +118,7 @@ class JanusMediaServer:
         return Subscription(handle, event["jsep"]["sdp"], sources_by_mid)
 
     def start_subscription(self, handle: str, answer_sdp: str) -> None:
-        answer = {"type": "answer", "sdp": answer_sdp, "trickle": False}
+        answer = {"type": "answer", "sdp": answer_sdp}
         self.exchange_message(handle, body={"request": "start"}, jsep=answer)
 
     def send_keepalive(self, handle: str) -> bool:

@@ -9,11 +9,11 @@ from chalkline.core.access import Actor
 from chalkline.core.clock import get_current_time
 from chalkline.core.database import db
 from chalkline.live_classes.access import (
+    INTERVAL_HAS_ACCESS,
     Lock,
-    build_session_access_condition,
     load_live_class,
     load_running_class,
-    select_live_class,
+    lock_live_class,
     select_student_ids,
     validate_not_ended,
 )
@@ -107,9 +107,7 @@ def get_host_last_seen_time(live_class: LiveClass) -> datetime:
 def evict_participants(live_class: LiveClass) -> None:
     """End the presence and media of sessions that have timed out or have lost access."""
     cutoff = get_current_time() - PRESENCE_TIMEOUT
-    is_current = (PresenceInterval.last_seen_at >= cutoff) & build_session_access_condition(
-        live_class, PresenceInterval.session_id
-    )
+    is_current = (PresenceInterval.last_seen_at >= cutoff) & INTERVAL_HAS_ACCESS
     current_session_ids = (
         select(PresenceInterval.session_id).filter_by(live_class_id=live_class.id).where(is_current)
     )
@@ -128,20 +126,23 @@ def revoke_orphaned_subscriptions(live_class: LiveClass) -> None:
         .where(IS_PUBLISHER)
         .correlate(None)
     )
-    revoke_connections(live_class, ~IS_PUBLISHER, MediaConnection.subscribed_feed_id.not_in(feed_ids))
+    revoke_connections(
+        live_class, ~IS_PUBLISHER, MediaConnection.subscribed_feed_id.not_in(feed_ids)
+    )
+
+
+def supervise_class(live_class: LiveClass) -> None:
+    if get_current_time() - get_host_last_seen_time(live_class) >= HOST_ABSENCE_TIMEOUT:
+        finish_class(live_class)
+    else:
+        evict_participants(live_class)
+        revoke_orphaned_subscriptions(live_class)
 
 
 def supervise_running_classes() -> None:
     class_ids = db.session.scalars(select(LiveClass.id).filter_by(status=LiveClassStatus.LIVE))
     for live_class_id in class_ids.all():
-        live_class = db.session.scalar(
-            select_live_class(live_class_id, Lock.EXCLUSIVE).filter_by(status=LiveClassStatus.LIVE)
-        )
-        if live_class is None:
-            continue
-        if get_current_time() - get_host_last_seen_time(live_class) >= HOST_ABSENCE_TIMEOUT:
-            finish_class(live_class)
-        else:
-            evict_participants(live_class)
-            revoke_orphaned_subscriptions(live_class)
-            db.session.commit()
+        live_class = lock_live_class(live_class_id)
+        if live_class.status is LiveClassStatus.LIVE:
+            supervise_class(live_class)
+        db.session.commit()

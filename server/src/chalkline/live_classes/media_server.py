@@ -39,7 +39,7 @@ class Subscription(NamedTuple):
 class MediaServer(Protocol):
     """A handle identifies one peer connection. Any method may raise MediaServerUnavailableError.
 
-    Callers hold no database connection during a call, so a stalled server cannot drain the pool.
+    A request holds no database connection during a call, so a stall cannot drain the pool.
     """
 
     relays_media: bool

@@ -1,11 +1,14 @@
 from datetime import datetime
+from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Sequence, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from chalkline.core.database import Base, InstituteRecord, Record
+
+ROOM_VERSIONS = Sequence("room_versions", metadata=Base.metadata)
 
 
 class LiveClassStatus(StrEnum):
@@ -37,7 +40,6 @@ class LiveClass(InstituteRecord):
     status: Mapped[LiveClassStatus] = mapped_column(default=LiveClassStatus.SCHEDULED)
     started_at: Mapped[datetime | None]
     ended_at: Mapped[datetime | None]
-    room_version: Mapped[int] = mapped_column(default=0)
     # True while the class counts towards the recent figures of AttendanceSummary.
     is_recent: Mapped[bool] = mapped_column(default=False)
 
@@ -118,9 +120,16 @@ class AttendanceSummary(Base):
     __tablename__ = "attendance_summaries"
 
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), primary_key=True)
+    institute_id: Mapped[UUID] = mapped_column(ForeignKey("institutes.id"), index=True)
     class_count: Mapped[int]
     attended_count: Mapped[int]
     recent_class_count: Mapped[int]
     recent_attended_count: Mapped[int]
+    recent_percent: Mapped[Decimal | None] = mapped_column(
+        Computed(
+            "round(recent_attended_count * 100.0 / nullif(recent_class_count, 0), 1)",
+            persisted=True,
+        )
+    )
     minutes: Mapped[int]
     last_joined_at: Mapped[datetime | None]

@@ -14,7 +14,7 @@ from chalkline.live_classes.attendance import close_intervals
 from chalkline.live_classes.connections import IS_PUBLISHER, close_connections, revoke_connections
 from chalkline.live_classes.media_server import MAX_SPEAKER_COUNT
 from chalkline.live_classes.models import Attendance, MediaConnection, PresenceInterval
-from chalkline.live_classes.room import CLASS_CHANGED, broadcast_room_state
+from chalkline.live_classes.room import CLASS_CHANGED, broadcast_room_state, commit_own_change
 from chalkline.live_classes.schemas import LiveClassReference, ParticipantUpdate, RoomState
 
 
@@ -26,13 +26,11 @@ def load_attendance(live_class_id: UUID, member_id: UUID) -> Attendance:
 
 
 def set_hand(actor: Actor, live_class_id: UUID, *, is_raised: bool) -> RoomState:
-    live_class = load_joined_class(actor, live_class_id, Lock.EXCLUSIVE)
+    live_class = load_joined_class(actor, live_class_id, Lock.SHARED)
     attendance = load_attendance(live_class_id, actor.member_id)
     raised_at = attendance.hand_raised_at or get_current_time()
     attendance.hand_raised_at = raised_at if is_raised else None
-    state = broadcast_room_state(live_class, is_staff_only=True)
-    db.session.commit()
-    return state
+    return commit_own_change(live_class, is_staff_only=True)
 
 
 def update_participant(

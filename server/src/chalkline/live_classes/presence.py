@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import Uuid, bindparam, select, update
 
 from chalkline.core.access import STAFF, Actor
 from chalkline.core.clock import get_current_time
@@ -12,20 +12,18 @@ from chalkline.live_classes.access import (
     Lock,
     load_live_class,
     load_running_class,
-    select_live_class,
+    lock_live_class,
 )
 from chalkline.live_classes.attendance import apply_intervals, close_intervals, update_roster
 from chalkline.live_classes.connections import revoke_connections
 from chalkline.live_classes.ice_servers import list_ice_servers
 from chalkline.live_classes.models import Attendance, LiveClass, MediaConnection, PresenceInterval
-from chalkline.live_classes.room import (
-    ROOM_UPDATED,
-    broadcast_room_state,
-    build_room_state,
-    list_participant_rooms,
-)
-from chalkline.live_classes.schemas import JoinResult
+from chalkline.live_classes.room import build_room_state, commit_own_change
+from chalkline.live_classes.schemas import JoinResult, RoomState
 
+OWN_ROW_KEY = {name: bindparam(name, type_=Uuid()) for name in ("live_class_id", "member_id")}
+LOCK_OWN_ATTENDANCE = select(Attendance).filter_by(**OWN_ROW_KEY).with_for_update()
+SELECT_OWN_INTERVALS = select(PresenceInterval).filter_by(**OWN_ROW_KEY)
 SELECT_JOINED_CLASS_IDS = select(PresenceInterval.live_class_id).filter_by(
     socket_id=bindparam("socket_id"), left_at=None
 )
@@ -33,11 +31,11 @@ SELECT_JOINED_CLASS_IDS = select(PresenceInterval.live_class_id).filter_by(
 
 def admit_student(actor: Actor, live_class: LiveClass) -> Attendance:
     """Lock and return the student's row, so that their two phones join one at a time."""
-    key = (live_class.id, actor.member_id)
-    attendance = db.session.get(Attendance, key, with_for_update=True)
+    key = {"live_class_id": live_class.id, "member_id": actor.member_id}
+    attendance = db.session.scalar(LOCK_OWN_ATTENDANCE, key)
     if attendance is None:
         update_roster(live_class)
-        attendance = db.session.get_one(Attendance, key, with_for_update=True)
+        attendance = db.session.scalars(LOCK_OWN_ATTENDANCE, key).one()
     if attendance.is_removed:
         raise ForbiddenError("removed_from_class", f"Member was removed: id={actor.member_id}")
     return attendance
@@ -60,15 +58,10 @@ def create_interval(actor: Actor, live_class: LiveClass, socket_id: str) -> Pres
 
 def join_class(actor: Actor, live_class_id: UUID, socket_id: str) -> JoinResult:
     """Open an interval for the socket. A repeated call is the heartbeat that extends it."""
-    is_staff = actor.role in STAFF
-    live_class = load_running_class(
-        actor, live_class_id, Lock.EXCLUSIVE if is_staff else Lock.SHARED
-    )
-    attendance = None if is_staff else admit_student(actor, live_class)
-    own_intervals = select(PresenceInterval).filter_by(
-        live_class_id=live_class_id, member_id=actor.member_id
-    )
-    intervals = list(db.session.scalars(own_intervals))
+    live_class = load_running_class(actor, live_class_id, Lock.SHARED)
+    attendance = None if actor.role in STAFF else admit_student(actor, live_class)
+    key = {"live_class_id": live_class_id, "member_id": actor.member_id}
+    intervals = list(db.session.scalars(SELECT_OWN_INTERVALS, key))
     open_interval = next(
         (item for item in intervals if item.socket_id == socket_id and item.left_at is None), None
     )
@@ -81,25 +74,28 @@ def join_class(actor: Actor, live_class_id: UUID, socket_id: str) -> JoinResult:
 
     if open_interval:
         state = build_room_state(live_class)
-    elif is_staff:
-        state = broadcast_room_state(live_class)
+        db.session.commit()
     else:
-        # Students learn the count from their heartbeats: n arrivals would cost n² events.
-        state = build_room_state(live_class)
-        ROOM_UPDATED.emit_after_commit(state, list_participant_rooms(live_class, is_staff_only=True))
-    db.session.commit()
+        state = commit_presence_change(live_class, actor.member_id)
     return JoinResult(room=state, ice_servers=list_ice_servers(actor))
 
 
-def close_socket_interval(live_class: LiveClass, socket_id: str) -> None:
-    for member_id in close_intervals(live_class, PresenceInterval.socket_id == socket_id):
-        attendance = db.session.get(Attendance, (live_class.id, member_id))
-        is_listener = attendance is not None and not attendance.can_speak
-        broadcast_room_state(live_class, is_staff_only=is_listener)
+def commit_presence_change(live_class: LiveClass, member_id: UUID) -> RoomState:
+    return commit_own_change(live_class, is_staff_only=member_id != live_class.teacher_id)
+
+
+def close_socket_interval(live_class: LiveClass, member_id: UUID, socket_id: str) -> None:
+    db.session.execute(
+        LOCK_OWN_ATTENDANCE, {"live_class_id": live_class.id, "member_id": member_id}
+    )
+    if close_intervals(live_class, PresenceInterval.socket_id == socket_id):
+        commit_presence_change(live_class, member_id)
+    else:
+        db.session.commit()
 
 
 def leave_class(actor: Actor, live_class_id: UUID, socket_id: str) -> None:
-    live_class = load_live_class(actor, live_class_id, Lock.EXCLUSIVE)
+    live_class = load_live_class(actor, live_class_id, Lock.SHARED)
     db.session.execute(
         update(PresenceInterval)
         .filter_by(live_class_id=live_class_id, socket_id=socket_id, left_at=None)
@@ -107,13 +103,11 @@ def leave_class(actor: Actor, live_class_id: UUID, socket_id: str) -> None:
     )
     # A periodic task closes them, because a socket event must not wait for the media server.
     revoke_connections(live_class, MediaConnection.session_id == actor.session_id)
-    close_socket_interval(live_class, socket_id)
-    db.session.commit()
+    close_socket_interval(live_class, actor.member_id, socket_id)
 
 
-def record_disconnection(socket_id: str) -> None:
+def record_disconnection(member_id: UUID, socket_id: str) -> None:
     """Close the socket's intervals. Its media continues for a while, in case it reconnects."""
     for row in execute_autocommit(SELECT_JOINED_CLASS_IDS, {"socket_id": socket_id}):
-        statement = select_live_class(row["live_class_id"], Lock.EXCLUSIVE)
-        close_socket_interval(db.session.scalars(statement).one(), socket_id)
-        db.session.commit()
+        live_class = lock_live_class(row["live_class_id"], Lock.SHARED)
+        close_socket_interval(live_class, member_id, socket_id)

@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, select, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, func, select, true
 from sqlalchemy.orm import aliased
 
 from chalkline.core.access import Actor
@@ -28,25 +28,33 @@ from chalkline.members.models import Member
 IS_LIVE = LiveClass.status == LiveClassStatus.LIVE
 IS_SCHEDULED = LiveClass.status == LiveClassStatus.SCHEDULED
 
+OWN_ATTENDANCE = aliased(Attendance)
+COUNTS = (
+    select(func.count().label("roster"), func.count(Attendance.joined_at).label("joined"))
+    .where(Attendance.live_class_id == LiveClass.id)
+    .lateral()
+)
+SELECT_DETAILS = (
+    select(LiveClass, OWN_ATTENDANCE, Classroom.name, Subject.name, Member.name)
+    .add_columns(COUNTS.c.roster, COUNTS.c.joined)
+    .select_from(LiveClass)
+    .join(Classroom, Classroom.id == LiveClass.classroom_id)
+    .join(Member, Member.id == LiveClass.teacher_id)
+    .join(COUNTS, true())
+    .outerjoin(Subject, Subject.id == LiveClass.subject_id)
+    .outerjoin(
+        OWN_ATTENDANCE,
+        (OWN_ATTENDANCE.live_class_id == LiveClass.id)
+        & (OWN_ATTENDANCE.member_id == bindparam("member_id")),
+    )
+    .where(LiveClass.id.in_(bindparam("class_ids")))
+)
+
 
 def describe_classes(actor: Actor, class_ids: Sequence[UUID]) -> list[LiveClassResponse]:
     """Return the responses for `class_ids`, in that order. The caller has authorized them."""
-    own = aliased(Attendance)
-    counts = (
-        select(func.count().label("roster"), func.count(Attendance.joined_at).label("joined"))
-        .where(Attendance.live_class_id == LiveClass.id)
-        .lateral()
-    )
     rows = db.session.execute(
-        select(LiveClass, own, Classroom.name, Subject.name, Member.name)
-        .add_columns(counts.c.roster, counts.c.joined)
-        .select_from(LiveClass)
-        .join(Classroom, Classroom.id == LiveClass.classroom_id)
-        .join(Member, Member.id == LiveClass.teacher_id)
-        .join(counts, true())
-        .outerjoin(Subject, Subject.id == LiveClass.subject_id)
-        .outerjoin(own, (own.live_class_id == LiveClass.id) & (own.member_id == actor.member_id))
-        .where(LiveClass.id.in_(class_ids))
+        SELECT_DETAILS, {"class_ids": class_ids, "member_id": actor.member_id}
     )
     responses = [
         LiveClassResponse(
@@ -76,7 +84,9 @@ def build_view_condition(actor: Actor, view: LiveClassView | None) -> ColumnElem
             return ~is_upcoming
         case LiveClassView.TODAY:
             institute = load_institute(actor)
-            start = datetime.combine(get_local_date(institute), time(), ZoneInfo(institute.timezone))
+            start = datetime.combine(
+                get_local_date(institute), time(), ZoneInfo(institute.timezone)
+            )
             end = start + timedelta(days=1)
             return IS_LIVE | ((LiveClass.starts_at >= start) & (LiveClass.starts_at < end))
         case None:

@@ -54,7 +54,9 @@ def list_weekly_starts(actor: Actor, schedule: LiveClassSchedule) -> list[dateti
     ]
 
 
-def list_moved_starts(actor: Actor, classes: list[LiveClass], starts_at: datetime) -> list[datetime]:
+def list_moved_starts(
+    actor: Actor, classes: list[LiveClass], starts_at: datetime
+) -> list[datetime]:
     """Return the start of each of `classes` when the first one moves to `starts_at`."""
     zone = ZoneInfo(load_institute(actor).timezone)
     offset = starts_at.astimezone(zone) - classes[0].starts_at.astimezone(zone)

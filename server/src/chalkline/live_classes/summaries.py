@@ -27,12 +27,14 @@ def update_summaries(live_class: LiveClass) -> None:
     acquire_advisory_lock(f"attendance_summaries:{live_class.institute_id}")
     roster = select(Attendance.member_id).filter_by(live_class_id=live_class.id).correlate(None)
     totals = (
-        select(Attendance.member_id, *TOTALS_BY_COLUMN.values())
+        select(Attendance.member_id, LiveClass.institute_id, *TOTALS_BY_COLUMN.values())
         .join(LiveClass)
         .where(Attendance.member_id.in_(roster), LiveClass.status == LiveClassStatus.ENDED)
-        .group_by(Attendance.member_id)
+        .group_by(Attendance.member_id, LiveClass.institute_id)
     )
-    statement = insert(AttendanceSummary).from_select(["member_id", *TOTALS_BY_COLUMN], totals)
+    statement = insert(AttendanceSummary).from_select(
+        ["member_id", "institute_id", *TOTALS_BY_COLUMN], totals
+    )
     db.session.flush()
     db.session.execute(
         statement.on_conflict_do_update(

@@ -7,7 +7,6 @@ from chalkline.live_classes.models import AttendanceSummary
 from chalkline.members.models import Member, MemberStatus
 from chalkline.reports.definition import (
     Column,
-    Expression,
     FixedFilter,
     Report,
     convert_to_local_date,
@@ -15,10 +14,6 @@ from chalkline.reports.definition import (
 )
 from chalkline.reports.definitions import shared
 from chalkline.reports.schemas import ReportValueType
-
-
-def build_percent(count: Expression, total: Expression) -> Expression:
-    return func.round(cast(count, Numeric) * 100 / func.nullif(total, 0), 1)
 
 
 def build_below_condition(percent: int) -> ColumnElement[bool]:
@@ -42,8 +37,14 @@ RECENT_FILTER = FixedFilter(
 
 def define_report(institute: Institute) -> Report:
     summary = AttendanceSummary
-    recent_percent = build_percent(summary.recent_attended_count, summary.recent_class_count)
-    overall_percent = build_percent(summary.attended_count, summary.class_count)
+    inactive_ids = (
+        select(Member.id)
+        .filter_by(institute_id=institute.id, status=MemberStatus.INACTIVE)
+        .correlate(None)
+    )
+    overall_percent = func.round(
+        cast(summary.attended_count, Numeric) * 100 / summary.class_count, 1
+    )
     missed_count = summary.class_count - summary.attended_count
     last_date = convert_to_local_date(summary.last_joined_at, institute)
     counts_by_band = {
@@ -54,14 +55,17 @@ def define_report(institute: Institute) -> Report:
         title="Attendance",
         row_noun="student",
         empty_message="Attendance appears here after the first live class ends.",
+        # PostgreSQL drops an outer join from the queries that use none of its columns.
         rows=select()
-        .join_from(Member, summary)
-        .where(Member.institute_id == institute.id, Member.status == MemberStatus.ACTIVE),
-        row_id=Member.id,
+        .outerjoin_from(summary, Member)
+        .where(summary.institute_id == institute.id, summary.member_id.not_in(inactive_ids)),
+        row_id=summary.member_id,
         columns=[
             shared.NAME_COLUMN,
-            shared.define_batch_column(institute, Member.id),
-            Column("recentPercent", "Last 30 days", recent_percent, ReportValueType.PERCENT),
+            shared.define_batch_column(institute, summary.member_id),
+            Column(
+                "recentPercent", "Last 30 days", summary.recent_percent, ReportValueType.PERCENT
+            ),
             Column("overallPercent", "Overall", overall_percent, ReportValueType.PERCENT),
             Column("attendedCount", "Attended", summary.attended_count, ReportValueType.NUMBER),
             Column("missedCount", "Missed", missed_count, ReportValueType.NUMBER),
@@ -69,8 +73,8 @@ def define_report(institute: Institute) -> Report:
             Column("lastDate", "Last attended", last_date, ReportValueType.DATE, is_default=False),
             *shared.CONTACT_COLUMNS,
         ],
-        filters=[shared.define_batch_filter(institute, Member.id), RECENT_FILTER],
+        filters=[shared.define_batch_filter(institute, summary.member_id), RECENT_FILTER],
         chart=define_totals_chart(
-            "Students by attendance, last 30 days", ReportValueType.NUMBER, counts_by_band
+            "Attendance in the last 30 days", ReportValueType.NUMBER, counts_by_band
         ),
     )
