@@ -1,6 +1,7 @@
 """One row for each active student who was on the roster of a class that has ended."""
 
 from sqlalchemy import ColumnElement, Numeric, cast, func, select
+from sqlalchemy.orm import aliased
 
 from chalkline.institutes.models import Institute
 from chalkline.live_classes.models import AttendanceSummary
@@ -37,10 +38,10 @@ RECENT_FILTER = FixedFilter(
 
 def define_report(institute: Institute) -> Report:
     summary = AttendanceSummary
-    inactive_ids = (
-        select(Member.id)
-        .filter_by(institute_id=institute.id, status=MemberStatus.INACTIVE)
-        .correlate(None)
+    is_inactive = (
+        select(aliased(Member))
+        .filter_by(id=summary.member_id, status=MemberStatus.INACTIVE)
+        .exists()
     )
     overall_percent = func.round(
         cast(summary.attended_count, Numeric) * 100 / summary.class_count, 1
@@ -58,7 +59,7 @@ def define_report(institute: Institute) -> Report:
         # PostgreSQL drops an outer join from the queries that use none of its columns.
         rows=select()
         .outerjoin_from(summary, Member)
-        .where(summary.institute_id == institute.id, summary.member_id.not_in(inactive_ids)),
+        .where(summary.institute_id == institute.id, ~is_inactive),
         row_id=summary.member_id,
         columns=[
             shared.NAME_COLUMN,
