@@ -4,6 +4,7 @@ import { registerAuthRoutes } from './routes/auth';
 import { registerExamRoutes } from './routes/exams';
 import { registerInstituteRoutes } from './routes/institutes';
 import { registerInvoiceRoutes } from './routes/invoices';
+import { registerLiveClassRoutes } from './routes/liveClasses';
 import { registerMemberRoutes } from './routes/members';
 import { registerNotificationRoutes } from './routes/notifications';
 import { registerPlannerRoutes } from './routes/planner';
@@ -19,6 +20,7 @@ export function createFakeApi(): FakeServer {
   registerExamRoutes(server);
   registerInstituteRoutes(server);
   registerInvoiceRoutes(server);
+  registerLiveClassRoutes(server);
   registerMemberRoutes(server);
   registerNotificationRoutes(server);
   registerPlannerRoutes(server);

@@ -5,7 +5,7 @@ import { readDeviceSetting } from './deviceSettings';
 import { createLocalFile } from './files';
 
 const PHOTO_WIDTH = 480;
-const VIDEO_STYLE = {
+export const VIDEO_STYLE = {
   position: 'absolute',
   inset: 0,
   width: '100%',
@@ -20,7 +20,7 @@ export async function isWebcamUsed(): Promise<boolean> {
   );
 }
 
-function createDrawingStream(): MediaStream {
+export function createDrawingStream(): MediaStream {
   const canvas = Object.assign(document.createElement('canvas'), { width: 480, height: 400 });
   const stream = canvas.captureStream();
   const context = canvas.getContext('2d')!;

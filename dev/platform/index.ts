@@ -5,6 +5,7 @@ import { DateTimePicker } from './DateTimePicker';
 import { files } from './files';
 import { imageCache } from './imageCache';
 import { imagePicker } from './imagePicker';
+import { liveMedia } from './liveMedia';
 import { network } from './network';
 import { proctoring } from './proctoring';
 import { notifier } from './notifier';
@@ -18,6 +19,7 @@ export const browserPlatform: PlatformAdapters = {
   hideSplashScreen: async () => {},
   imageCache,
   imagePicker,
+  liveMedia,
   network,
   proctoring,
   notifier,

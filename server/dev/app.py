@@ -8,7 +8,9 @@ from flask_openapi import OpenAPI
 from chalkline.app import Services, create_app
 from chalkline.config import Settings
 from chalkline.core.realtime import RedisSocketManager
+from chalkline.live_classes.janus import JanusMediaServer
 from dev import card_processor, outbox
+from dev.media_server import FakeMediaServer
 
 
 def list_dev_origins() -> list[str]:
@@ -20,11 +22,13 @@ def list_dev_origins() -> list[str]:
 
 def create_dev_services(settings: Settings) -> Services:
     message_outbox = outbox.Outbox(settings)
+    janus_url = settings.janus_url
     return Services(
         socket_manager=RedisSocketManager(settings),
         email_sender=outbox.FakeEmailSender(message_outbox),
         sms_sender=outbox.FakeSmsSender(message_outbox),
         payment_gateway=card_processor.FakePaymentGateway(),
+        media_server=JanusMediaServer(janus_url, settings) if janus_url else FakeMediaServer(),
     )
 
 

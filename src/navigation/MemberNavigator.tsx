@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useCallback, type ComponentType } from 'react';
 import { useSession } from '../context/MemberContext';
 import { useReducedMotion } from '../context/MotionContext';
+import { useClassReminders } from '../screens/LiveClasses/hooks/useClassReminders';
 import { useExamReminders } from '../screens/Notifications/hooks/useExamReminders';
 import { useNotificationDelivery } from '../screens/Notifications/hooks/useNotificationDelivery';
 import { SCREEN_GETTERS, type ScreenName } from './screens';
@@ -24,6 +25,7 @@ function TabNavigator() {
   useAttemptRecovery();
   useNotificationDelivery();
   useExamReminders();
+  useClassReminders();
 
   return (
     <Tabs.Navigator key={role} screenOptions={{ headerShown: false }} tabBar={renderTabBar}>

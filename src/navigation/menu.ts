@@ -5,6 +5,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Layers from 'lucide-react-native/icons/layers';
 import Library from 'lucide-react-native/icons/library';
+import Radio from 'lucide-react-native/icons/radio';
 import Settings from 'lucide-react-native/icons/settings';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { Schemas } from '../api/types';
@@ -37,6 +38,7 @@ export const MENU_GROUPS_BY_ROLE: Record<Schemas['Role'], MenuItem[][]> = {
       { screen: 'Planner', title: 'Test planner', icon: CalendarDays, tone: 'info' },
       { screen: 'Exams', title: 'Exams', icon: ClipboardList, tone: 'info' },
       { screen: 'QuestionBank', title: 'Questions', icon: Library, tone: 'review' },
+      { screen: 'LiveClasses', title: 'Classes', icon: Radio, tone: 'danger' },
     ],
   ],
 };

@@ -14,6 +14,10 @@ import { NewInvoiceScreen } from '../screens/Fees/NewInvoice';
 import { ManagementHomeScreen } from '../screens/Home/ManagementHome';
 import { StudentHomeScreen } from '../screens/Home/StudentHome';
 import { TeacherHomeScreen } from '../screens/Home/TeacherHome';
+import { LiveClassDetailScreen } from '../screens/LiveClasses/ClassDetail';
+import { LiveClassEditorScreen } from '../screens/LiveClasses/ClassEditor';
+import { LiveClassListScreen } from '../screens/LiveClasses/ClassList';
+import { LiveClassRoomScreen } from '../screens/LiveClasses/Room';
 import { LiveMonitorScreen } from '../screens/Monitor/LiveMonitor';
 import { ProctorReportScreen } from '../screens/Monitor/ProctorReport';
 import { ContactInstituteScreen } from '../screens/More/ContactInstitute';
@@ -53,6 +57,10 @@ export const SCREEN_GETTERS = {
   InstituteSettings: () => InstituteSettingsScreen,
   InvoiceDetail: () => InvoiceDetailScreen,
   LatestResult: () => LatestResultScreen,
+  LiveClassDetail: () => LiveClassDetailScreen,
+  LiveClassEditor: () => LiveClassEditorScreen,
+  LiveClasses: () => LiveClassListScreen,
+  LiveClassRoom: () => LiveClassRoomScreen,
   LiveMonitor: () => LiveMonitorScreen,
   ManagementHome: () => ManagementHomeScreen,
   MemberDetail: () => MemberDetailScreen,

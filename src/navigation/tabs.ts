@@ -4,6 +4,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Library from 'lucide-react-native/icons/library';
+import Radio from 'lucide-react-native/icons/radio';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { Schemas } from '../api/types';
@@ -21,12 +22,14 @@ export const TABS_BY_ROLE: Record<Schemas['Role'], TabDefinition[]> = {
   student: [
     { screen: 'StudentHome', label: 'Home', icon: House },
     { screen: 'StudentExams', label: 'Tests', icon: ClipboardList },
+    { screen: 'LiveClasses', label: 'Live', icon: Radio },
     MORE_TAB,
   ],
   teacher: [
     { screen: 'TeacherHome', label: 'Home', icon: House },
     { screen: 'Exams', label: 'Exams', icon: ClipboardList },
     { screen: 'QuestionBank', label: 'Questions', icon: Library },
+    { screen: 'LiveClasses', label: 'Classes', icon: Radio },
     MORE_TAB,
   ],
   management: [

@@ -10,6 +10,7 @@ export type AuthParamList = {
 export type TabParamList = {
   Exams: undefined;
   Fees: { view?: Schemas['InvoiceView'] } | undefined;
+  LiveClasses: undefined;
   ManagementHome: undefined;
   More: undefined;
   /** A null `batchId` lists the students who are in no batch. */
@@ -36,6 +37,10 @@ export type RootParamList = TabParamList & {
   ExamPlayer: { attemptId: string };
   ExamPreview: { title: string; paper: Schemas['PreviewRequest'] };
   ExamStart: { examId: string };
+  LiveClassDetail: { liveClassId: string };
+  /** `liveClass` edits that class. */
+  LiveClassEditor: { liveClass?: Schemas['LiveClassResponse'] };
+  LiveClassRoom: { liveClassId: string };
   LiveMonitor: { examId: string };
   ProctorReport: { attemptId: string };
   LatestResult: { examId: string };

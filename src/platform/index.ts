@@ -5,6 +5,7 @@ import type { DateTimePickerProps } from './dateTimePicker';
 import type { FileAccess } from './files';
 import type { ImageCache } from './imageCache';
 import type { ImagePicker } from './imagePicker';
+import type { LiveMediaDevice } from './liveMedia';
 import type { NetworkMonitor } from './network';
 import type { ProctoringDevice } from './proctoring';
 import type { Notifier } from './notifier';
@@ -19,6 +20,7 @@ export interface PlatformAdapters {
   hideSplashScreen(): Promise<void>;
   imageCache: ImageCache;
   imagePicker: ImagePicker;
+  liveMedia: LiveMediaDevice;
   network: NetworkMonitor;
   proctoring: ProctoringDevice;
   notifier: Notifier;

@@ -2,6 +2,7 @@ import type { AppStateStatus } from 'react-native';
 import type { PlatformAdapters } from '../platform';
 import type { KeyValueStorage } from '../platform/storage';
 import { Store } from '../utils/Store';
+import { createTestLiveMedia } from './testLiveMedia';
 import { createTestProctoring } from './testProctoring';
 import { createTestNotifier } from './testNotifier';
 
@@ -40,6 +41,7 @@ export function createTestPlatform() {
     hideSplashScreen: jest.fn(),
     imageCache: { getLocalUri: jest.fn(async url => `file://${url}`), deleteAll: jest.fn() },
     imagePicker: { pickImage: jest.fn() },
+    liveMedia: createTestLiveMedia(),
     network: createMonitor(true),
     proctoring: createTestProctoring(),
     notifier: createTestNotifier(),

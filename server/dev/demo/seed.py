@@ -2,6 +2,7 @@
 
 from dev.demo.exams import seed_exams
 from dev.demo.fees import seed_fees
+from dev.demo.live_classes import seed_live_classes
 from dev.demo.notifications import seed_delivery_history
 from dev.demo.people import seed_people
 from dev.demo.proctoring import seed_running_exam
@@ -14,3 +15,4 @@ def seed_demo_data() -> None:
     seed_running_exam(demo)
     seed_delivery_history()
     seed_fees(demo)
+    seed_live_classes(demo)

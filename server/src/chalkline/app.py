@@ -25,6 +25,7 @@ from chalkline.core.request_logging import configure_request_logging
 from chalkline.core.tasks import configure_celery
 from chalkline.core.websocket_limit import limit_websocket_messages
 from chalkline.invoices.gateway import PaymentGateway
+from chalkline.live_classes.media_server import MediaServer
 from chalkline.members.commands import create_institute
 from chalkline.messaging.senders import EmailSender, SmsSender
 from chalkline.openapi import write_openapi
@@ -40,6 +41,8 @@ ROUTE_MODULES = (
     "images.routes",
     "institutes.routes",
     "invoices.routes",
+    "live_classes.room_routes",
+    "live_classes.routes",
     "member_imports.routes",
     "members.routes",
     "notifications.routes",
@@ -57,6 +60,8 @@ HANDLER_MODULES = (
     "attempts.events",
     "attempts.tasks",
     "auth.tasks",
+    "live_classes.events",
+    "live_classes.tasks",
     "proctoring.events",
     "proctoring.presence",
     "proctoring.tasks",
@@ -72,6 +77,7 @@ class Services:
     email_sender: EmailSender
     sms_sender: SmsSender | None = None
     payment_gateway: PaymentGateway | None = None
+    media_server: MediaServer | None = None
 
 
 def add_security_headers(response: Response) -> Response:

@@ -2,11 +2,11 @@
 
 from collections.abc import Callable
 from pathlib import Path
-from typing import Any, Literal, cast
+from typing import Annotated, Any, Literal, cast
 
 import phonenumbers
 from flask import current_app
-from pydantic import Field, ImportString, SecretStr, field_validator
+from pydantic import Field, ImportString, SecretStr, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
@@ -41,6 +41,26 @@ class Settings(BaseSettings):
     sms_extra_fields: dict[str, str] = Field(default_factory=dict)
 
     payment_gateway_factory: ImportString[Callable[[], Any]] | None = None
+
+    janus_url: str | None = Field(default=None, pattern=r"^https?://")
+    janus_api_secret: SecretStr = SecretStr("")
+    ice_server_urls: list[Annotated[str, Field(pattern=r"^(stun|turn)s?:")]] = []
+    turn_secret: SecretStr = SecretStr("")
+
+    @field_validator("janus_api_secret")
+    @classmethod
+    def validate_janus_secret(cls, secret: SecretStr, info: ValidationInfo) -> SecretStr:
+        if info.data.get("janus_url") and not secret:
+            raise ValueError("is required when JANUS_URL is set")
+        return secret
+
+    @field_validator("turn_secret")
+    @classmethod
+    def validate_turn_secret(cls, secret: SecretStr, info: ValidationInfo) -> SecretStr:
+        urls = info.data.get("ice_server_urls", [])
+        if any(url.startswith("turn") for url in urls) and not secret:
+            raise ValueError("is required when ICE_SERVER_URLS has a TURN server")
+        return secret
 
     @field_validator("default_phone_region")
     @classmethod

@@ -6,6 +6,7 @@ from chalkline.app import Services, create_app
 from chalkline.config import Settings
 from chalkline.core.realtime import RedisSocketManager
 from chalkline.core.request_logging import configure_json_logging
+from chalkline.live_classes.janus import JanusMediaServer
 from chalkline.messaging.sms_gateway import HttpSmsSender
 from chalkline.messaging.smtp import SmtpEmailSender
 
@@ -26,6 +27,7 @@ def create_services(settings: Settings) -> Services:
         email_sender=SmtpEmailSender(settings),
         sms_sender=HttpSmsSender(sms_url, settings) if sms_url else None,
         payment_gateway=create_gateway() if create_gateway else None,
+        media_server=JanusMediaServer(settings.janus_url, settings) if settings.janus_url else None,
     )
 
 

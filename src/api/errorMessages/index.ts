@@ -2,6 +2,7 @@ import { AppError } from '../../services/errors';
 import { commonMessages } from './common';
 import { examMessages } from './exams';
 import { invoiceMessages } from './invoices';
+import { liveClassMessages } from './liveClasses';
 import { memberMessages } from './members';
 import { tableMessages } from './tables';
 
@@ -9,6 +10,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   ...commonMessages,
   ...examMessages,
   ...invoiceMessages,
+  ...liveClassMessages,
   ...memberMessages,
   ...tableMessages,
 };

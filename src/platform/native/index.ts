@@ -6,6 +6,7 @@ import { DateTimePicker } from './DateTimePicker';
 import { files } from './files';
 import { imageCache } from './imageCache';
 import { imagePicker } from './imagePicker';
+import { createLiveMediaDevice } from './liveMedia';
 import { createNetworkMonitor } from './network';
 import { proctoring } from './proctoring';
 import { createNotifier } from './notifier';
@@ -21,6 +22,7 @@ export function createNativePlatform(apiUrl: string): PlatformAdapters {
     hideSplashScreen: () => BootSplash.hide({ fade: true }),
     imageCache,
     imagePicker,
+    liveMedia: createLiveMediaDevice(),
     network: createNetworkMonitor(apiUrl),
     proctoring,
     notifier: createNotifier(),

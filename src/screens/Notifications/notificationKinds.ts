@@ -8,6 +8,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { ASSIGNED_EXAMS_KEY, RESULTS_KEY } from '../../api/attempts';
+import { LIVE_CLASSES_KEY } from '../../api/liveClasses';
 import type { Schemas } from '../../api/types';
 import type { RootParamList } from '../../navigation/types';
 import type { Tone } from '../../theme';
@@ -40,7 +41,12 @@ const DEFINITIONS_BY_KIND: Record<string, KindDefinition> = {
   result_released: { icon: Trophy, tone: 'accent', ...RESULT_TARGET },
   result_changed: { icon: Scale, tone: 'warning', ...RESULT_TARGET },
   doubt_answered: { icon: MessageCircle, tone: 'review', queryKeys: [] },
-  class_starting: { icon: Radio, tone: 'danger', queryKeys: [] },
+  class_starting: {
+    icon: Radio,
+    tone: 'danger',
+    getRoute: liveClassId => ({ name: 'LiveClassRoom', params: { liveClassId } }),
+    queryKeys: [LIVE_CLASSES_KEY],
+  },
   payment_confirmed: { icon: Wallet, tone: 'success', queryKeys: [] },
 } satisfies Record<Schemas['NotificationKind'], KindDefinition>;
 

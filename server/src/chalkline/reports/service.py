@@ -13,7 +13,7 @@ from chalkline.institutes.models import Institute
 from chalkline.institutes.schemas import LabelledValue
 from chalkline.institutes.service import load_institute
 from chalkline.reports.definition import Report
-from chalkline.reports.definitions import fees, results, students
+from chalkline.reports.definitions import attendance, fees, results, students
 from chalkline.reports.engine import choose_columns
 from chalkline.reports.models import ReportPreference
 from chalkline.reports.schemas import (
@@ -28,6 +28,7 @@ DEFINITIONS_BY_KEY: dict[str, Callable[[Institute], Report]] = {
     "students": students.define_report,
     "fees": fees.define_report,
     "results": results.define_report,
+    "attendance": attendance.define_report,
 }
 EMPTY_SETTINGS = ReportSettings(columns=[], filters=[], sort="", descending=False)
 

@@ -1,4 +1,5 @@
 import { RunningExamsCard } from '../../Exams/components/RunningExamsCard';
+import { TodayClassesSection } from '../../LiveClasses/components/TodayClassesSection';
 import { PlannerSection } from '../../Planner/components/PlannerSection';
 import { HomeScreen } from '../components/HomeScreen';
 
@@ -7,6 +8,7 @@ export function TeacherHomeScreen() {
     <HomeScreen>
       <RunningExamsCard />
       <PlannerSection />
+      <TodayClassesSection />
     </HomeScreen>
   );
 }

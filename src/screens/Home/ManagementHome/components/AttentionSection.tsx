@@ -1,5 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { ListRow, RowGroup, SectionHeader, type ListRowProps } from '../../../../components';
+import { useLowAttendanceRows } from '../../../LiveClasses/hooks/useLowAttendanceRows';
 import { useAttentionRows } from '../hooks/useAttentionRows';
 import type { Overview } from '../hooks/useOverview';
 import { useSetupSteps } from '../hooks/useSetupSteps';
@@ -8,6 +9,7 @@ export function AttentionSection({ overview }: { overview: Overview }) {
   // Each feature contributes its rows through a hook of its own.
   const rows: ListRowProps[] = [
     ...useAttentionRows(overview),
+    ...useLowAttendanceRows(),
     ...useSetupSteps(overview).filter(step => !step.isDone),
   ];
   return (
