@@ -7,6 +7,7 @@ import { imageCache } from './imageCache';
 import { imagePicker } from './imagePicker';
 import { mediaFiles } from './mediaFiles';
 import { MediaPlayer } from './MediaPlayer';
+import { liveMedia } from './liveMedia';
 import { network } from './network';
 import { proctoring } from './proctoring';
 import { notifier } from './notifier';
@@ -23,6 +24,7 @@ export const browserPlatform: PlatformAdapters = {
   imagePicker,
   mediaFiles,
   MediaPlayer,
+  liveMedia,
   network,
   proctoring,
   notifier,

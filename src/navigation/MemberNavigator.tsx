@@ -4,6 +4,7 @@ import { useCallback, type ComponentType } from 'react';
 import { useDoubtUpdates } from '../api/doubts';
 import { useSession } from '../context/MemberContext';
 import { useReducedMotion } from '../context/MotionContext';
+import { useClassReminders } from '../screens/LiveClasses/hooks/useClassReminders';
 import { useExamReminders } from '../screens/Notifications/hooks/useExamReminders';
 import { useNotificationDelivery } from '../screens/Notifications/hooks/useNotificationDelivery';
 import { SCREEN_GETTERS, type ScreenName } from './screens';
@@ -26,6 +27,7 @@ function TabNavigator() {
   useNotificationDelivery();
   useExamReminders();
   useDoubtUpdates();
+  useClassReminders();
 
   return (
     <Tabs.Navigator key={role} screenOptions={{ headerShown: false }} tabBar={renderTabBar}>

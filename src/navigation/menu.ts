@@ -8,6 +8,7 @@ import Download from 'lucide-react-native/icons/download';
 import Layers from 'lucide-react-native/icons/layers';
 import Library from 'lucide-react-native/icons/library';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
+import Radio from 'lucide-react-native/icons/radio';
 import Settings from 'lucide-react-native/icons/settings';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -64,6 +65,7 @@ export const MENU_GROUPS_BY_ROLE: Record<Schemas['Role'], MenuItem[][]> = {
       { screen: 'QuestionBank', title: 'Questions', icon: Library, tone: 'review' },
       CONTENT_ITEM,
       DOUBTS_ITEM,
+      { screen: 'LiveClasses', title: 'Classes', icon: Radio, tone: 'danger' },
     ],
   ],
 };

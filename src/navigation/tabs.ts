@@ -5,6 +5,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Library from 'lucide-react-native/icons/library';
+import Radio from 'lucide-react-native/icons/radio';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { Schemas } from '../api/types';
@@ -23,12 +24,14 @@ export const TABS_BY_ROLE: Record<Schemas['Role'], TabDefinition[]> = {
     { screen: 'StudentHome', label: 'Home', icon: House },
     { screen: 'StudentExams', label: 'Tests', icon: ClipboardList },
     { screen: 'StudentContent', label: 'Lectures', icon: CirclePlay },
+    { screen: 'LiveClasses', label: 'Live', icon: Radio },
     MORE_TAB,
   ],
   teacher: [
     { screen: 'TeacherHome', label: 'Home', icon: House },
     { screen: 'Exams', label: 'Exams', icon: ClipboardList },
     { screen: 'QuestionBank', label: 'Questions', icon: Library },
+    { screen: 'LiveClasses', label: 'Classes', icon: Radio },
     MORE_TAB,
   ],
   management: [

@@ -10,6 +10,7 @@ export type AuthParamList = {
 export type TabParamList = {
   Exams: undefined;
   Fees: { view?: Schemas['InvoiceView'] } | undefined;
+  LiveClasses: undefined;
   ManagementHome: undefined;
   More: undefined;
   /** A null `batchId` lists the students who are in no batch. */
@@ -50,6 +51,10 @@ export type RootParamList = TabParamList & {
   ExamStart: { examId: string };
   ImportQuestions: { subjectId?: string };
   ImportReview: { importId: string };
+  LiveClassDetail: { liveClassId: string };
+  /** `liveClass` edits that class. */
+  LiveClassEditor: { liveClass?: Schemas['LiveClassResponse'] };
+  LiveClassRoom: { liveClassId: string };
   LiveMonitor: { examId: string };
   ProctorReport: { attemptId: string };
   LatestResult: { examId: string };

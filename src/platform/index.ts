@@ -7,6 +7,7 @@ import type { ImageCache } from './imageCache';
 import type { ImagePicker } from './imagePicker';
 import type { MediaFiles } from './mediaFiles';
 import type { MediaPlayerProps } from './mediaPlayer';
+import type { LiveMediaDevice } from './liveMedia';
 import type { NetworkMonitor } from './network';
 import type { ProctoringDevice } from './proctoring';
 import type { Notifier } from './notifier';
@@ -24,6 +25,7 @@ export interface PlatformAdapters {
   imagePicker: ImagePicker;
   mediaFiles: MediaFiles;
   MediaPlayer: ComponentType<MediaPlayerProps>;
+  liveMedia: LiveMediaDevice;
   network: NetworkMonitor;
   proctoring: ProctoringDevice;
   notifier: Notifier;

@@ -2,6 +2,7 @@ import type { AppStateStatus } from 'react-native';
 import type { PlatformAdapters } from '../platform';
 import type { KeyValueStorage } from '../platform/storage';
 import { Store } from '../utils/Store';
+import { createTestLiveMedia } from './testLiveMedia';
 import { createTestProctoring } from './testProctoring';
 import { createTestNotifier } from './testNotifier';
 import { createFakeMediaFiles, createFakeMediaPlayer } from './fakeMedia';
@@ -43,6 +44,7 @@ export function createTestPlatform() {
     imagePicker: { pickImage: jest.fn() },
     mediaFiles: createFakeMediaFiles(),
     MediaPlayer: createFakeMediaPlayer(),
+    liveMedia: createTestLiveMedia(),
     network: createMonitor(true),
     proctoring: createTestProctoring(),
     notifier: createTestNotifier(),

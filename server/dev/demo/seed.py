@@ -4,6 +4,7 @@ from dev.demo.content import seed_content
 from dev.demo.doubts import seed_doubts
 from dev.demo.exams import seed_exams
 from dev.demo.fees import seed_fees
+from dev.demo.live_classes import seed_live_classes
 from dev.demo.notifications import seed_delivery_history
 from dev.demo.people import seed_people
 from dev.demo.proctoring import seed_running_exam
@@ -20,3 +21,4 @@ def seed_demo_data() -> None:
     seed_content(demo)
     seed_doubts(demo)
     seed_question_import(demo)
+    seed_live_classes(demo)

@@ -4,6 +4,7 @@ import { contentMessages } from './content';
 import { doubtMessages } from './doubts';
 import { examMessages } from './exams';
 import { invoiceMessages } from './invoices';
+import { liveClassMessages } from './liveClasses';
 import { memberMessages } from './members';
 import { questionImportMessages } from './questionImports';
 import { tableMessages } from './tables';
@@ -14,6 +15,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   ...doubtMessages,
   ...examMessages,
   ...invoiceMessages,
+  ...liveClassMessages,
   ...memberMessages,
   ...questionImportMessages,
   ...tableMessages,

@@ -8,6 +8,7 @@ import { imageCache } from './imageCache';
 import { imagePicker } from './imagePicker';
 import { mediaFiles } from './mediaFiles';
 import { MediaPlayer } from './MediaPlayer';
+import { createLiveMediaDevice } from './liveMedia';
 import { createNetworkMonitor } from './network';
 import { proctoring } from './proctoring';
 import { createNotifier } from './notifier';
@@ -26,6 +27,7 @@ export function createNativePlatform(apiUrl: string): PlatformAdapters {
     imagePicker,
     mediaFiles,
     MediaPlayer,
+    liveMedia: createLiveMediaDevice(),
     network: createNetworkMonitor(apiUrl),
     proctoring,
     notifier: createNotifier(),

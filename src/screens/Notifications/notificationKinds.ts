@@ -10,6 +10,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { ASSIGNED_EXAMS_KEY, RESULTS_KEY } from '../../api/attempts';
 import { DOUBTS_KEY } from '../../api/doubts';
 import { INVOICES_KEY } from '../../api/invoices';
+import { LIVE_CLASSES_KEY } from '../../api/liveClasses';
 import type { Schemas } from '../../api/types';
 import type { RootParamList } from '../../navigation/types';
 import type { Tone } from '../../theme';
@@ -47,12 +48,17 @@ const DEFINITIONS_BY_KIND: Record<string, KindDefinition> = {
     getRoute: targetId => ({ name: 'DoubtThread', params: { targetId } }),
     queryKeys: [DOUBTS_KEY],
   },
-  class_starting: { icon: Radio, tone: 'danger', queryKeys: [] },
   payment_confirmed: {
     icon: Wallet,
     tone: 'success',
     getRoute: invoiceId => ({ name: 'InvoiceDetail', params: { invoiceId } }),
     queryKeys: [INVOICES_KEY],
+  },
+  class_starting: {
+    icon: Radio,
+    tone: 'danger',
+    getRoute: liveClassId => ({ name: 'LiveClassRoom', params: { liveClassId } }),
+    queryKeys: [LIVE_CLASSES_KEY],
   },
 } satisfies Record<Schemas['NotificationKind'], KindDefinition>;
 

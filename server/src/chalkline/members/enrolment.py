@@ -35,11 +35,11 @@ def count_members(actor: Actor) -> MemberCounts:
 def move_students(actor: Actor, body: BatchMove) -> None:
     """Move the active students of one batch, or those in no batch, to another."""
     source_id, target_id = body.from_batch_id, body.to_batch_id
+    authorize_batches(actor, [target_id, source_id or target_id])
     if source_id == target_id:
         raise InvalidInputError(
             "same_batch", "toBatchId must differ from fromBatchId", field="toBatchId"
         )
-    authorize_batches(actor, [target_id, source_id or target_id])
     is_in_source = (
         Member.batch_links.any(batch_id=source_id) if source_id else ~Member.batch_links.any()
     )

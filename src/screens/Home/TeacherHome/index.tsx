@@ -1,5 +1,6 @@
 import { OpenDoubtsRow } from '../../Doubts/components/OpenDoubtsRow';
 import { RunningExamsCard } from '../../Exams/components/RunningExamsCard';
+import { TodayClassesSection } from '../../LiveClasses/components/TodayClassesSection';
 import { PlannerSection } from '../../Planner/components/PlannerSection';
 import { HomeScreen } from '../components/HomeScreen';
 
@@ -9,6 +10,7 @@ export function TeacherHomeScreen() {
       <RunningExamsCard />
       <PlannerSection />
       <OpenDoubtsRow />
+      <TodayClassesSection />
     </HomeScreen>
   );
 }
