@@ -30,6 +30,10 @@ ID_QUERIES = {
     "invoice": "SELECT id FROM invoices WHERE member_id = :member AND status = 'paid'",
     "payment": "SELECT id FROM payments WHERE invoice_id = :invoice",
     "transfer": "SELECT id FROM payment_intents",
+    "liveClass": "SELECT live_class_id FROM attendances WHERE member_id = :member",
+    # A media connection exists only during a class, and its routes authorize the class first.
+    "feed": "SELECT gen_random_uuid()",
+    "subscription": "SELECT gen_random_uuid()",
 }
 
 

@@ -20,12 +20,18 @@ RESOURCES_BY_NAME = {
     "batches": "batch",
     "fromBatchId": "batch",
     "groups": "question",
+    "live-classes": "liveClass",
+    "participants": "member",
     "targetId": "question",
     "toBatchId": "batch",
 }
 # Optional fields without which a request is not valid, and values that a schema does not imply.
 EXTRA_FIELDS = {"DoubtCreate": ["questionId"], "DoubtAnswerCreate": ["questionId"]}
-VALUES_BY_FIELD = {"reports": "students", "closesAt": "2030-02-02T00:00:00Z"}
+VALUES_BY_FIELD = {
+    "reports": "students",
+    "closesAt": "2030-02-02T00:00:00Z",
+    "endsAt": "2030-02-01T01:00:00Z",
+}
 VALUES_BY_FORMAT = {"date": "2030-02-01", "date-time": "2030-02-01T00:00:00Z"}
 
 
