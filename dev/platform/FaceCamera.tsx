@@ -4,7 +4,7 @@ import { colors } from '../../src/theme';
 import { readDeviceSetting } from './deviceSettings';
 import { createLocalFile } from './files';
 
-const PHOTO_WIDTH = 480;
+const PHOTO_WIDTH = 360;
 export const VIDEO_STYLE = {
   position: 'absolute',
   inset: 0,

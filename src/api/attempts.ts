@@ -2,8 +2,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi, useMemberServices } from '../context/MemberContext';
-import { hasErrorCode } from '../services/errors';
-import { calculateRetryDelay } from '../utils/backoff';
+import { calculateRetryDelay, shouldRetryUnavailable } from '../utils/backoff';
 import type { Schemas } from './types';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -11,7 +10,6 @@ export const ASSIGNED_EXAMS_KEY = ['assignedExams'];
 export const RESULTS_KEY = ['results'];
 
 const POLL_INTERVAL_MS = 60_000;
-const MAX_START_RETRY_COUNT = 6;
 
 /** Polls only while its screen is focused, so it adds no load during an exam. */
 export function useAssignedExams(tab: Schemas['AssignmentTab']) {
@@ -43,8 +41,7 @@ export function useStartAttempt() {
       return attempt;
     },
     // A repeated start resumes the same attempt, so retrying is safe.
-    retry: (failureCount, error) =>
-      hasErrorCode(error, 'server_busy') && failureCount < MAX_START_RETRY_COUNT,
+    retry: shouldRetryUnavailable,
     retryDelay: calculateRetryDelay,
     onSuccess: () =>
       queryClient.invalidateQueries({ queryKey: ASSIGNED_EXAMS_KEY, refetchType: 'none' }),

@@ -2,15 +2,14 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient, type Query } from '@tanstack/react-query';
 import { version as appVersion } from '../../package.json';
 import type { KeyValueStorage } from '../platform/storage';
-import { calculateRetryDelay } from '../utils/backoff';
+import { calculateRetryDelay, shouldRetryUnavailable } from '../utils/backoff';
 import { hasErrorCode, isTransientError } from './errors';
 
 const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
-const MAX_BUSY_RETRY_COUNT = 5;
 
 function shouldRetryQuery(failureCount: number, error: Error): boolean {
-  if (hasErrorCode(error, 'server_busy')) {
-    return failureCount < MAX_BUSY_RETRY_COUNT;
+  if (shouldRetryUnavailable(failureCount, error)) {
+    return true;
   }
   return failureCount < 1 && isTransientError(error) && !hasErrorCode(error, 'timeout');
 }

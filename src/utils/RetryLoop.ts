@@ -24,9 +24,10 @@ export class RetryLoop {
         await this.step();
         this.failureCount = 0;
       }
-    } catch {
+    } catch (error) {
       if (!this.isStopped) {
-        this.retryTimer = setTimeout(() => this.run(), calculateRetryDelay(this.failureCount++));
+        const delayMs = calculateRetryDelay(this.failureCount++, error);
+        this.retryTimer = setTimeout(() => this.run(), delayMs);
       }
     } finally {
       this.isRunning = false;

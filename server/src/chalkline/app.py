@@ -137,7 +137,7 @@ def create_app(
         cors_allowed_origins=socket_origins,
     )
     limit_websocket_messages()
-    configure_sockets(app, settings)
+    configure_sockets(app)
     if proxy_count := settings.trusted_proxy_count:
         app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
     return app

@@ -3,6 +3,7 @@
 import gc
 import os
 import resource
+from typing import Any
 
 wsgi_app = "chalkline.wsgi:app"
 bind = "127.0.0.1:8000"
@@ -28,7 +29,10 @@ def on_starting(_arbiter: object) -> None:
     resource.setrlimit(resource.RLIMIT_NOFILE, (max(soft_limit, required_limit), hard_limit))
 
 
-def post_worker_init(_worker: object) -> None:
+def post_worker_init(worker: Any) -> None:
+    # A worker with siblings accepts one connection per event loop iteration, to share their
+    # listener. With reuse_port it has its own, where a burst would wait until the phones time out.
+    worker.cfg.set("workers", 1)
     # Thousands of long-lived connections make full collections slow, so run them less often.
     gc.collect()
     gc.freeze()

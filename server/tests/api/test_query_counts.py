@@ -6,10 +6,13 @@ from sqlalchemy import Engine, event
 from tests.api.operations import ROUTES, RequestBuilder
 from tests.support.client import read_json
 
+# Chat can be read only during a class, and the demo data has none in progress.
+UNREACHABLE_PATHS = {"/live-classes/{id}/messages"}
 LIST_CALLS = [
     (route, role)
     for route in ROUTES
     if any(parameter["name"] == "limit" for parameter in route.definition.get("parameters", []))
+    and route.path not in UNREACHABLE_PATHS
     for role in sorted(route.roles)
 ]
 

@@ -21,8 +21,14 @@ def test_socket_save_is_accepted_while_requests_are_refused(student, attempt, mo
     assert socket.emit("answer:save", answer, callback=True)["ok"]
 
 
+def test_http_save_is_accepted_while_other_requests_are_refused(student, attempt, monkeypatch):
+    monkeypatch.setattr(app.extensions["request_limit"], "limit", 0)
+    response = student.put(f"{attempt.path}/answers", answers=[attempt.build_answer(["A"])])
+    assert response.status_code == 200
+
+
 def test_refusal_and_failure_leave_no_slot_occupied():
-    limit = ConcurrencyLimit(1)
+    limit = ConcurrencyLimit(1, "server_busy")
     with pytest.raises(UnavailableError), limit, limit:
         pass
     assert limit.active_count == 0

@@ -2,6 +2,7 @@ export const commonMessages = {
   unreachable: 'We can’t reach your institute’s server. Check your connection and try again.',
   timeout: 'The server is taking too long to answer. Please try again.',
   server_busy: 'The server is busy. Please try again in a moment.',
+  priority_queue_full: 'The server is busy. Please try again in a moment.',
   internal_error: 'Something went wrong. Please try again.',
   not_found: 'This is no longer available.',
   forbidden: 'Your role doesn’t allow this.',

@@ -141,6 +141,17 @@ test('submit carries the unacknowledged answers', async () => {
   expect(body.answers).toMatchObject([{ questionId: 'question-2', values: ['C'] }]);
 });
 
+test('answers are saved while a busy server refuses the submit', async () => {
+  server.setRoute('post', '/attempts/{id}/submit', () =>
+    Promise.reject(createApiError(503, 'server_busy')),
+  );
+  session.changeAnswer('question-1', { values: ['A'] });
+  session.changeAnswer('question-2', { values: ['C'] });
+  session.requestSubmit();
+  await jest.advanceTimersByTimeAsync(15_000);
+  expect(serverAttempt.answers).toEqual({ 'question-1': ['A'], 'question-2': ['C'] });
+});
+
 test('submit carries the time spent on each question', async () => {
   session.openQuestion(0);
   jest.advanceTimersByTime(4000);

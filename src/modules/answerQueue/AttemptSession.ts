@@ -1,5 +1,6 @@
 import type { Schemas } from '../../api/types';
 import type { LocalFile } from '../../platform/files';
+import { hasErrorCode } from '../../services/errors';
 import type { ServerClock } from '../../services/ServerClock';
 import { generateId } from '../../utils/ids';
 import { Store } from '../../utils/Store';
@@ -233,7 +234,9 @@ export class AttemptSession {
       await this.selectRequest()?.();
       this.updateState({ sendError: undefined });
     } catch (error) {
-      this.isStale = true;
+      // A refused submit is repeated as it is, unless it carries answers: a save has priority.
+      const hasPendingAnswers = listAnswers(this.progress, 'pending').length > 0;
+      this.isStale ||= hasPendingAnswers || !hasErrorCode(error, 'server_busy');
       this.updateState({ sendError: error });
       throw error;
     }

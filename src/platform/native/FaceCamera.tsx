@@ -11,7 +11,7 @@ import {
 } from 'react-native-vision-camera';
 import type { FaceCameraProps, FaceCapture } from '../proctoring';
 
-const PHOTO_WIDTH = 480;
+const PHOTO_WIDTH = 360;
 const JPEG_QUALITY = 70;
 
 async function savePhoto(output: CameraPhotoOutput): Promise<string> {

@@ -7,7 +7,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import Executable, RowMapping, select, text
+from sqlalchemy import Executable, RowMapping, bindparam, select, text
 
 from chalkline.attempts.binding import transfer_attempt
 from chalkline.attempts.models import Answer, Attempt
@@ -75,6 +75,12 @@ SAVE_TIME_SPENT = text("""
     WHERE excluded.time_spent_ms > answers.time_spent_ms
 """)
 
+SELECT_PAPER_KEY = (
+    select(Exam.id, Exam.paper_version)
+    .join(Attempt)
+    .where(Attempt.id == bindparam("attempt_id"), Attempt.member_id == bindparam("member_id"))
+)
+
 
 @lru_cache(maxsize=20_000)
 def load_paper_key(attempt_id: UUID, member_id: UUID) -> tuple[UUID, UUID]:
@@ -82,11 +88,7 @@ def load_paper_key(attempt_id: UUID, member_id: UUID) -> tuple[UUID, UUID]:
 
     The result can be cached: an attempt's owner, questions and options never change.
     """
-    rows = execute_autocommit(
-        select(Exam.id, Exam.paper_version)
-        .join(Attempt)
-        .where(Attempt.id == attempt_id, Attempt.member_id == member_id)
-    )
+    rows = execute_autocommit(SELECT_PAPER_KEY, {"attempt_id": attempt_id, "member_id": member_id})
     if not rows:
         raise NotFoundError("Attempt", attempt_id)
     return rows[0]["id"], rows[0]["paper_version"]

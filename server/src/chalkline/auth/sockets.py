@@ -12,11 +12,9 @@ from pydantic import BaseModel, ValidationError
 
 from chalkline.auth.guard import get_bearer_token
 from chalkline.auth.tokens import TokenClaims, authorize_claims, decode_token, validate_expiry
-from chalkline.config import Settings
 from chalkline.core.access import ALL_MEMBERS, Roles
 from chalkline.core.error_responses import describe_error
 from chalkline.core.errors import ApiError, NotFoundError
-from chalkline.core.limits import ConcurrencyLimit
 from chalkline.core.realtime import get_member_room, get_session_room, socketio
 
 CLAIMS_KEY = "chalkline.token_claims"
@@ -123,14 +121,12 @@ def get_socket_id() -> str:
     return cast(str, g.socket_id)
 
 
-def configure_sockets(app: Flask, settings: Settings) -> None:
+def configure_sockets(app: Flask) -> None:
     """Route client events to their handlers.
 
     They bypass Flask-SocketIO's own dispatcher, which builds a request context for each event.
     The acknowledgement is `{ok: true, data}` or `{ok: false, status, error}`.
     """
-    # Events have their own limit, so a burst of starts or submits cannot crowd out answers.
-    event_limit = ConcurrencyLimit(settings.max_concurrent_requests)
 
     def dispatch_event(
         name: str, socket_id: str, payload: object = None, *_: object
@@ -143,7 +139,7 @@ def configure_sockets(app: Flask, settings: Settings) -> None:
                 if name not in CLIENT_EVENTS:
                     raise NotFoundError("Event", name)
                 g.socket_id = socket_id
-                with event_limit:
+                with app.extensions["priority_limit"]:
                     result = CLIENT_EVENTS[name].run(environ[CLAIMS_KEY], payload)
             except Exception as error:
                 return serialize_socket_error(error)

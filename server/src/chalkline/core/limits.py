@@ -2,7 +2,7 @@
 
 from contextlib import ExitStack
 
-from flask import Flask, g
+from flask import Flask, g, request
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
@@ -13,6 +13,7 @@ from chalkline.core.errors import UnavailableError
 MEBIBYTE = 1024 * 1024
 MAX_BODY_BYTES = 2 * MEBIBYTE
 MAX_SOCKET_MESSAGE_BYTES = 256 * 1024
+EMPTY_ANSWER_BATCH_BYTES = len('{"answers": []}')
 
 limiter = Limiter(key_func=get_remote_address)
 
@@ -28,14 +29,15 @@ class ConcurrencyLimit:
     The counter needs no lock, because greenlets switch only at I/O.
     """
 
-    def __init__(self, limit: int) -> None:
+    def __init__(self, limit: int, error_code: str) -> None:
         self.limit = limit
+        self.error_code = error_code
         self.active_count = 0
 
     def __enter__(self) -> None:
         if self.active_count >= self.limit:
             raise UnavailableError(
-                "server_busy", f"Too many requests in flight: limit={self.limit}"
+                self.error_code, f"Too many requests in flight: limit={self.limit}"
             )
         self.active_count += 1
 
@@ -43,9 +45,17 @@ class ConcurrencyLimit:
         self.active_count -= 1
 
 
+def is_saving_answers() -> bool:
+    """At the deadline every phone sends a batch, and the empty ones must not delay the others."""
+    is_empty = (request.content_length or 0) <= EMPTY_ANSWER_BATCH_BYTES
+    return request.endpoint == "attempts.save_answers" and not is_empty
+
+
 def configure_limits(app: Flask, settings: Settings) -> None:
-    request_limit = ConcurrencyLimit(settings.max_concurrent_requests)
-    app.extensions["request_limit"] = request_limit
+    request_limit = ConcurrencyLimit(settings.max_concurrent_requests, "server_busy")
+    # Answers and socket events have their own limit, so starts and submits cannot crowd them out.
+    priority_limit = ConcurrencyLimit(settings.max_concurrent_requests, "priority_queue_full")
+    app.extensions.update(request_limit=request_limit, priority_limit=priority_limit)
     app.config.update(
         MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
         RATELIMIT_STORAGE_URI=settings.redis_url,
@@ -60,7 +70,7 @@ def configure_limits(app: Flask, settings: Settings) -> None:
     @app.before_request
     def acquire_request_slot() -> None:
         g.request_slot = ExitStack()
-        g.request_slot.enter_context(request_limit)
+        g.request_slot.enter_context(priority_limit if is_saving_answers() else request_limit)
 
     @app.teardown_request
     def release_request_slot(_error: BaseException | None) -> None:

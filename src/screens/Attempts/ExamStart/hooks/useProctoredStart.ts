@@ -1,15 +1,23 @@
 import { useMutation } from '@tanstack/react-query';
 import type { RefObject } from 'react';
 import { useStartAttempt } from '../../../../api/attempts';
-import { useUploadImage } from '../../../../api/images';
 import { usePlatform } from '../../../../context/AppContext';
+import { useApi } from '../../../../context/MemberContext';
+import type { LocalFile } from '../../../../platform/files';
 import type { FaceCameraHandle } from '../../../../platform/proctoring';
 import { AppError } from '../../../../services/errors';
+import { uploadImage } from '../../../../services/uploadImage';
+import { calculateRetryDelay, shouldRetryUnavailable } from '../../../../utils/backoff';
 
 /** Takes and uploads the selfie, and only then starts the attempt and its clock. */
 export function useProctoredStart(examId: string, camera: RefObject<FaceCameraHandle | null>) {
-  const { proctoring } = usePlatform();
-  const upload = useUploadImage();
+  const api = useApi();
+  const { files, proctoring } = usePlatform();
+  const upload = useMutation({
+    mutationFn: (photo: LocalFile) => uploadImage(api, files, photo),
+    retry: shouldRetryUnavailable,
+    retryDelay: calculateRetryDelay,
+  });
   const start = useStartAttempt();
 
   async function startWithSelfie() {
