@@ -65,7 +65,8 @@ class JanusMediaServer:
         self.url = url.rstrip("/")
         self.secret = settings.janus_api_secret.get_secret_value()
         # A stalled Janus can hold at most half of a worker's request slots.
-        self.request_limit = ConcurrencyLimit(max(1, settings.max_concurrent_requests // 2))
+        max_request_count = max(1, settings.max_concurrent_requests // 2)
+        self.request_limit = ConcurrencyLimit(max_request_count, "server_busy")
         self.http = requests.Session()
         self.http.trust_env = False
         self.http.mount(self.url, HTTPAdapter(pool_maxsize=self.request_limit.limit))
