@@ -1,10 +1,14 @@
 from io import BytesIO
+from pathlib import Path
 
 import pytest
 
 from chalkline.core.errors import InvalidInputError
+from chalkline.question_imports.parsing.results import DraftWarning
 from chalkline.question_imports.sheets.parser import parse_spreadsheet
-from tests.support.tables import build_xlsx
+from tests.support.tables import build_ods, build_xlsx
+
+XLS_PATH = Path(__file__).with_name("questions.xls")
 
 
 def parse_text(text):
@@ -106,3 +110,45 @@ def test_unusable_sheet_is_refused(text, expected_code):
     with pytest.raises(InvalidInputError) as error:
         parse_text(text)
     assert error.value.code == expected_code
+
+
+def test_ods_sheet_is_read():
+    data = build_ods([["Question", "A", "B", "Answer"], ["Unit of force?", "Joule", "Newton", 2]])
+    [question] = parse_spreadsheet(BytesIO(data)).questions
+    assert (question.text, list_correct_texts(question)) == ("Unit of force?", ["Newton"])
+
+
+def test_xls_sheet_is_read():
+    [question] = parse_spreadsheet(BytesIO(XLS_PATH.read_bytes())).questions
+    assert (question.text, list_correct_texts(question)) == ("Unit of force?", ["Newton"])
+
+
+@pytest.mark.parametrize("option_headers", ["C,A,B", "Option 3,Option 1,Option 2"])
+def test_option_columns_are_read_in_label_order(option_headers):
+    [question] = parse_text(f"Question,{option_headers},Answer\nUnit of force?,Watt,Joule,Newton,B")
+    assert [option.text for option in question.options] == ["Joule", "Newton", "Watt"]
+
+
+def test_sheet_with_options_but_no_question_column_is_refused():
+    with pytest.raises(InvalidInputError, match="no question column"):
+        parse_text("Option A,Option B,Option C,Option D,Answer\nJoule,Newton,Watt,Pascal,B")
+
+
+def test_answer_with_decimal_comma_is_read_with_a_warning():
+    [question] = parse_text("Question;Answer\nValue of g?;9,81")
+    assert (question.answer.number, question.warnings) == ("9.81", [DraftWarning.ANSWER_UNCERTAIN])
+
+
+def test_answer_with_comma_before_three_digits_is_not_read():
+    [question] = parse_text("Question;Answer\nMetres in 2.5 km?;2,500")
+    assert question.answer is None
+
+
+def test_tolerance_with_decimal_comma_is_read():
+    [question] = parse_text("Question;Answer;Tolerance\nValue of g?;10;0,25")
+    assert (question.answer.tolerance, question.warnings) == ("0.25", [])
+
+
+def test_no_break_spaces_become_spaces():
+    [question] = parse_text("Question,Answer\nValue\xa0of\xa0g?,10")
+    assert question.text == "Value of g?"

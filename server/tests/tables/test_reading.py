@@ -1,5 +1,4 @@
 from io import BytesIO
-from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
 from openpyxl import Workbook
@@ -11,32 +10,7 @@ from chalkline.tables.reading import (
     MAX_UNCOMPRESSED_BYTES,
     read_tables,
 )
-from tests.support.tables import build_xlsx, save_workbook
-
-ODS_CONTENT = (
-    '<office:document-content><table:table table:name="List"><table:table-row>'
-    '<table:table-cell office:value-type="string"><text:p>Asha</text:p></table:table-cell>'
-    '<table:table-cell office:value-type="float" office:value="42"/>'
-    "</table:table-row></table:table></office:document-content>"
-)
-
-
-def build_zip(contents_by_name):
-    output = BytesIO()
-    with ZipFile(output, "w", ZIP_DEFLATED, compresslevel=1) as archive:
-        for name, content in contents_by_name.items():
-            archive.writestr(name, content)
-    return output.getvalue()
-
-
-def build_ods(file_entry=""):
-    return build_zip(
-        {
-            "mimetype": "application/vnd.oasis.opendocument.spreadsheet",
-            "META-INF/manifest.xml": f"<manifest:file-entry>{file_entry}</manifest:file-entry>",
-            "content.xml": ODS_CONTENT,
-        }
-    )
+from tests.support.tables import build_ods, build_xlsx, build_zip, save_workbook
 
 
 def read_rows(data):
@@ -82,7 +56,7 @@ def test_every_worksheet_with_content_is_read():
 
 
 def test_ods_is_read():
-    assert read_rows(build_ods()) == {1: ["Asha", "42"]}
+    assert read_rows(build_ods([["Asha", 42]])) == {1: ["Asha", "42"]}
 
 
 @pytest.mark.parametrize(
@@ -104,7 +78,7 @@ def test_unreadable_file_names_its_cause(data, expected_code):
 
 
 def test_password_protected_workbook_is_refused():
-    data = build_ods("<manifest:encryption-data></manifest:encryption-data>")
+    data = build_ods([["Asha"]], "<manifest:encryption-data></manifest:encryption-data>")
     assert read_error_code(data) == "table_password_protected"
 
 

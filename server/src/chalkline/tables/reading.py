@@ -77,9 +77,14 @@ def read_tables(stream: IO[bytes]) -> list[Table]:
     return [table for table in tables if table.rows]
 
 
+def normalize_cell(cell: str) -> str:
+    # Text pasted from a web page has no-break spaces, which prevent wrapping and search matches.
+    return cell.replace("\x00", "").replace("\xa0", " ").strip()
+
+
 def build_table(name: str, numbered_rows: Iterable[tuple[int, list[str]]]) -> Table:
     rows = (
-        TableRow(number, [cell.replace("\x00", "").strip() for cell in cells])
+        TableRow(number, list(map(normalize_cell, cells)))
         for number, cells in numbered_rows
         if "".join(cells).strip()
     )

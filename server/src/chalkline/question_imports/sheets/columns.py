@@ -1,7 +1,7 @@
 """Decides what each column of a worksheet holds, from its header or else from its cells."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from statistics import mean
 
@@ -37,8 +37,8 @@ HEADER_PATTERNS = {
     "image": (r"(question)?(image|img|picture|figure|media)(url|link|path)?",),
 }
 OPTION_HEADER_PATTERN = re.compile(
-    r"(option|opt|op|choice|answer|answeroption|ans|alternative|विकल्प)([a-j]|\d|10|i{2,3}|iv|v)(text)?"
-    r"|[a-j1-9]"
+    r"(option|opt|op|choice|answer|answeroption|ans|alternative|विकल्प)"
+    r"(?P<label>[a-j]|\d|10|i{2,3}|iv|v)(text)?|[a-j1-9]"
 )
 DISTRACTOR_HEADER_PATTERN = re.compile(r"(wrong|incorrect|distractor)(answer|option|choice)?\w")
 
@@ -60,11 +60,29 @@ def normalize_header(cell: str) -> str:
     return re.sub(r"\([^()]{2,}\)|[^a-z0-9\u0900-\u097f]", "", cell.lower())
 
 
+def list_option_indexes(names: Mapping[int, str]) -> list[int]:
+    """Return the option columns in label order, because an answer such as "B" names a label."""
+    labels_by_index = {
+        index: match["label"] or name
+        for index, name in names.items()
+        if (match := OPTION_HEADER_PATTERN.fullmatch(name))
+    }
+    indexes, labels = list(labels_by_index), set(labels_by_index.values())
+    # Repeated or mixed labels define no order.
+    if len(labels) < len(indexes):
+        return indexes
+    if all(map(str.isdigit, labels)):
+        indexes.sort(key=lambda index: int(labels_by_index[index]))
+    elif all(map(str.isalpha, labels)):
+        indexes.sort(key=lambda index: labels_by_index[index])
+    return indexes
+
+
 def parse_header(row: TableRow) -> ColumnLayout | None:
     names = dict(enumerate(map(normalize_header, row.cells)))
     layout = ColumnLayout(
         {},
-        [index for index, name in names.items() if OPTION_HEADER_PATTERN.fullmatch(name)],
+        list_option_indexes(names),
         [index for index, name in names.items() if DISTRACTOR_HEADER_PATTERN.fullmatch(name)],
         may_be_zero_based=any(name.endswith("index") for name in names.values()),
     )
@@ -130,4 +148,8 @@ def find_layout(rows: Sequence[TableRow]) -> tuple[ColumnLayout | None, Sequence
             return layout, [row for row in rows[index + 1 :] if row.cells != header.cells]
     # A row with one cell is a title.
     data_rows = [row for row in rows if sum(map(bool, row.cells)) > 1]
-    return infer_layout(data_rows[:SAMPLE_ROW_COUNT]) if data_rows else None, data_rows
+    layout = infer_layout(data_rows[:SAMPLE_ROW_COUNT]) if data_rows else None
+    # Without a question column, the first option column would be read as the questions.
+    first_text = layout.get_cell(data_rows[0], "text") if layout else ""
+    is_option_column = OPTION_HEADER_PATTERN.fullmatch(re.sub(r"[\W_]", "", first_text.lower()))
+    return None if is_option_column else layout, data_rows

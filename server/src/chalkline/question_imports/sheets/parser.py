@@ -23,6 +23,8 @@ from chalkline.tables.reading import Table, TableRow, create_file_error, read_ta
 MULTIPLE_TYPE_PATTERN = re.compile(
     r"multi(ple)?([\s_-]*(select|correct|answer|response)s?)?|msq|checkbox", re.IGNORECASE
 )
+# A comma before three digits may separate thousands, so it does not match.
+DECIMAL_COMMA_PATTERN = re.compile(r"(?<=[0-9]),(?=[0-9]{1,2}$)")
 
 
 def read_stem_and_options(row: TableRow, layout: ColumnLayout) -> tuple[str, list[str]]:
@@ -39,12 +41,17 @@ def read_stem_and_options(row: TableRow, layout: ColumnLayout) -> tuple[str, lis
 
 
 def read_numeric_answer(row: TableRow, layout: ColumnLayout) -> tuple[Answer | None, bool]:
-    """Return the answer, and whether its tolerance cell was unreadable."""
-    answer = parse_numeric_answer(layout.get_cell(row, "answer"))
-    tolerance = layout.get_cell(row, "tolerance").lstrip("± ")
-    if answer and re.fullmatch(r"[0-9]{0,8}\.?[0-9]{1,8}", tolerance):
-        return replace(answer, tolerance=tolerance), False
-    return answer, bool(answer and tolerance)
+    """Return the answer, and whether it is ambiguous or its tolerance cell is unreadable."""
+    value, comma_count = DECIMAL_COMMA_PATTERN.subn(".", layout.get_cell(row, "answer"))
+    answer = parse_numeric_answer(value)
+    if answer is None:
+        return None, False
+    # "1,3" may also be a list of two answers.
+    is_ambiguous = comma_count > 0
+    tolerance = DECIMAL_COMMA_PATTERN.sub(".", layout.get_cell(row, "tolerance").lstrip("± "))
+    if re.fullmatch(r"[0-9]{0,8}\.?[0-9]{1,8}", tolerance):
+        return replace(answer, tolerance=tolerance), is_ambiguous
+    return answer, is_ambiguous or bool(tolerance)
 
 
 def parse_table(table: Table, layout: ColumnLayout) -> list[ParsedQuestion]:
