@@ -13,7 +13,11 @@ from chalkline.questions.fingerprint import calculate_fingerprint
 from chalkline.questions.models import QuestionType
 from chalkline.questions.option_flags import requires_option_order
 from chalkline.questions.schemas import Option, QuestionCreate
-from chalkline.questions.validation import build_question_content, serialize_option
+from chalkline.questions.validation import (
+    build_question_content,
+    serialize_option,
+    validate_question,
+)
 
 # A warning is resolved once the teacher has set the field that it is about.
 RESOLVED_WARNINGS_BY_FIELD = {
@@ -29,8 +33,7 @@ def get_fingerprint(draft: QuestionDraft) -> str | None:
     return calculate_fingerprint(draft.text, (option.text for option in draft.options))
 
 
-def build_content(draft: QuestionDraft) -> dict[str, Any]:
-    """Return the columns of the draft's bank question, or raise InvalidInputError."""
+def convert_to_question(draft: QuestionDraft) -> QuestionCreate:
     fields = vars(draft) | {"options": [vars(option) for option in draft.options]}
     if draft.is_printed:
         first_label = "1" if draft.has_digit_labels else "A"
@@ -40,15 +43,20 @@ def build_content(draft: QuestionDraft) -> dict[str, Any]:
         ]
         fields |= {"text": "", "options": options, "keeps_option_order": True}
     try:
-        return build_question_content(QuestionCreate.model_validate(fields))
+        return QuestionCreate.model_validate(fields)
     except ValidationError as error:
         details = error.errors()[0]
         raise InvalidInputError(details["type"], f"{details['loc']}: {details['msg']}") from error
 
 
+def build_content(draft: QuestionDraft) -> dict[str, Any]:
+    """Return the columns of the draft's bank question, or raise InvalidInputError."""
+    return build_question_content(convert_to_question(draft))
+
+
 def find_error(draft: QuestionDraft) -> InvalidInputError | None:
     try:
-        build_content(draft)
+        validate_question(convert_to_question(draft))
     except InvalidInputError as error:
         return error
     return None

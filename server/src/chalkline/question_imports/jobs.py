@@ -38,6 +38,13 @@ def update_parsing_import(import_id: UUID, **values: object) -> None:
     db.session.commit()
 
 
+def is_import_overdue(question_import: QuestionImport) -> bool:
+    return (
+        question_import.status is QuestionImportStatus.PARSING
+        and question_import.created_at < get_current_time() - IMPORT_TIMEOUT
+    )
+
+
 def fail_overdue_imports(member_id: UUID) -> None:
     """Requests call this, so that an import ends even while Redis or every worker is down."""
     is_overdue = QuestionImport.created_at < get_current_time() - IMPORT_TIMEOUT

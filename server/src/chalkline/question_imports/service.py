@@ -15,8 +15,8 @@ from chalkline.core.pagination import Page, PageQuery, fetch_page
 from chalkline.core.threads import run_in_thread
 from chalkline.institutes.models import Subject
 from chalkline.question_imports import storage
-from chalkline.question_imports.jobs import fail_overdue_imports
-from chalkline.question_imports.models import QuestionImport, QuestionImportStatus
+from chalkline.question_imports.jobs import fail_overdue_imports, is_import_overdue
+from chalkline.question_imports.models import QuestionImport
 from chalkline.question_imports.schemas import (
     QuestionDraft,
     QuestionImportResponse,
@@ -101,7 +101,7 @@ def list_added_question_ids(drafts: Sequence[QuestionDraft]) -> list[UUID]:
 
 def describe_import(actor: Actor, import_id: UUID) -> QuestionImportResponse:
     question_import = load_import(actor, import_id)
-    if question_import.status is QuestionImportStatus.PARSING:
+    if is_import_overdue(question_import):
         fail_overdue_imports(question_import.created_by)
     drafts = storage.load_drafts(import_id) if question_import.draft_count else []
     return QuestionImportResponse(

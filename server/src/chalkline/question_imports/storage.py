@@ -17,11 +17,12 @@ from chalkline.question_imports.models import QuestionImport, StoredDraft
 from chalkline.question_imports.schemas import QuestionDraft
 
 DRAFTS_ADAPTER = TypeAdapter(list[QuestionDraft])
+# `documents` is JSON Lines, which PostgreSQL parses once. It would parse a JSON array three times.
 UPSERT_DRAFTS = text(
-    """
+    r"""
     INSERT INTO question_drafts (import_id, id, data)
-    SELECT :import_id, CAST(data ->> 'id' AS integer), data
-    FROM json_array_elements(CAST(:drafts AS json)) AS data
+    SELECT :import_id, id, CAST(document AS json)
+    FROM unnest(CAST(:ids AS integer[]), string_to_array(:documents, E'\n')) AS draft (id, document)
     ON CONFLICT (import_id, id) DO UPDATE SET data = excluded.data
     """
 )
@@ -43,9 +44,10 @@ def load_drafts(import_id: UUID, draft_ids: Sequence[int] | None = None) -> list
     return DRAFTS_ADAPTER.validate_json(f"[{','.join(documents)}]")
 
 
-def save_drafts(import_id: UUID, drafts: list[QuestionDraft]) -> None:
-    document = DRAFTS_ADAPTER.dump_json(drafts).decode()
-    db.session.execute(UPSERT_DRAFTS, {"import_id": import_id, "drafts": document})
+def save_drafts(import_id: UUID, drafts: Sequence[QuestionDraft]) -> None:
+    ids = [draft.id for draft in drafts]
+    documents = "\n".join(draft.model_dump_json() for draft in drafts)
+    db.session.execute(UPSERT_DRAFTS, {"import_id": import_id, "ids": ids, "documents": documents})
 
 
 def insert_questions(rows: Sequence[Mapping[str, Any]]) -> None:

@@ -46,25 +46,36 @@ def validate_options(question: QuestionCreate) -> None:
 
 
 def serialize_option(option: OptionInput) -> dict[str, Any]:
-    if option.keeps_position is None:
-        option = option.model_copy(update={"keeps_position": is_summary_option(option.text)})
-    return option.model_dump()
+    keeps_position = option.keeps_position
+    if keeps_position is None:
+        keeps_position = is_summary_option(option.text)
+    return {
+        "id": option.id,
+        "text": option.text,
+        "imageUrl": option.image_url,
+        "keepsPosition": keeps_position,
+    }
 
 
-def build_question_content(question: QuestionCreate) -> dict[str, Any]:
-    """Validate `question` and return the values of its QuestionContent columns."""
+def validate_question(question: QuestionCreate) -> None:
     if not (question.text or question.image_url):
         raise InvalidInputError("empty_question", "text or imageUrl is required", field="text")
     if not question.correct:
         raise InvalidInputError("no_correct_answer", "correct must not be empty", field="correct")
+    if question.type is QuestionType.NUMERIC:
+        validate_numeric_key(question)
+    else:
+        validate_options(question)
 
+
+def build_question_content(question: QuestionCreate) -> dict[str, Any]:
+    """Validate `question` and return the values of its QuestionContent columns."""
+    validate_question(question)
     content = {name: getattr(question, name) for name in CONTENT_FIELD_NAMES}
     content["correct"] = list(dict.fromkeys(question.correct))
     if question.type is QuestionType.NUMERIC:
-        validate_numeric_key(question)
         return content | {"options": [], "keeps_option_order": False}
 
-    validate_options(question)
     if question.keeps_option_order is None:
         content["keeps_option_order"] = requires_option_order(
             [option.text for option in question.options], has_image=bool(question.image_url)

@@ -73,7 +73,12 @@ class PageRenderer:
         scale = min(PIXELS_PER_POINT, MAX_PAGE_SIDE_PIXELS / max(page.get_size()))
         # Annotations are left out, because a highlight or a note may mark the answer.
         picture = page.render(
-            scale=scale, draw_annots=False, may_draw_forms=False, rev_byteorder=True
+            scale=scale,
+            draw_annots=False,
+            may_draw_forms=False,
+            # Pillow shares an RGBX buffer, but copies an RGB one.
+            rev_byteorder=True,
+            prefer_bgrx=True,
         ).to_pil()
         page.close()
         return picture, scale

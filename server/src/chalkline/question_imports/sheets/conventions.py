@@ -2,8 +2,9 @@
 
 import re
 from collections import Counter
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from enum import IntEnum, auto
+from functools import lru_cache
 
 from chalkline.question_imports.parsing.answers import parse_labels
 from chalkline.question_imports.parsing.results import Answer
@@ -24,13 +25,18 @@ class Convention(IntEnum):
 Readings = dict[Convention, Answer]
 
 
+def normalize_option_text(text: str) -> str:
+    return " ".join(text.casefold().split()).rstrip(".")
+
+
 def match_option_texts(value: str, options: Sequence[str]) -> Answer | None:
+    items = split_list(value)
     # An exact match comes first, because options may differ only in case.
-    for normalize in (str, lambda text: " ".join(text.casefold().split()).rstrip(".")):
-        texts = [normalize(option) for option in options]
-        for items in ([value], split_list(value)):
-            if items and all(normalize(item) in texts for item in items):
-                return Answer(tuple(sorted({texts.index(normalize(item)) for item in items})))
+    for normalize in (str, normalize_option_text):
+        texts = list(map(normalize, options))
+        for answer_texts in ({normalize(value)}, set(map(normalize, items))):
+            if answer_texts and answer_texts.issubset(texts):
+                return Answer(tuple(sorted(map(texts.index, answer_texts))))
     return None
 
 
@@ -43,20 +49,29 @@ def match_labelled_text(value: str, options: Sequence[str]) -> Answer | None:
     return answer if answer == match_option_texts(value[match.end() :], options) else None
 
 
+# Most answer columns repeat a few values.
+@lru_cache(maxsize=128)
+def parse_label_cell(value: str, option_count: int) -> Mapping[Convention, Answer | None]:
+    labels, name_count = OPTION_NAME_PATTERN.subn("", ",".join(split_list(value)))
+    if name_count or not re.fullmatch(r"[0-9\W]+", labels.replace("and", "")):
+        return {Convention.LABEL: parse_labels(labels, option_count)}
+    incremented = re.sub("[0-9]", lambda digit: str(int(digit[0]) + 1), labels)
+    return {
+        Convention.ONE_BASED: parse_labels(labels, option_count),
+        Convention.ZERO_BASED: parse_labels(incremented, option_count),
+    }
+
+
 def list_readings(value: str, options: Sequence[str]) -> Readings:
     """Return the answer that `value` gives under each convention that can explain it."""
     if not value or not options:
         return {}
-    labels, name_count = OPTION_NAME_PATTERN.subn("", ",".join(split_list(value)))
-    readings = {Convention.TEXT: match_option_texts(value, options)}
-    if name_count or not re.fullmatch(r"[0-9\W]+", labels.replace("and", "")):
-        readings[Convention.LABEL] = parse_labels(labels, len(options)) or match_labelled_text(
-            value, options
-        )
-    else:
-        incremented = re.sub("[0-9]", lambda digit: str(int(digit[0]) + 1), labels)
-        readings[Convention.ONE_BASED] = parse_labels(labels, len(options))
-        readings[Convention.ZERO_BASED] = parse_labels(incremented, len(options))
+    readings = {
+        Convention.TEXT: match_option_texts(value, options),
+        **parse_label_cell(value, len(options)),
+    }
+    if Convention.LABEL in readings and readings[Convention.LABEL] is None:
+        readings[Convention.LABEL] = match_labelled_text(value, options)
     return {convention: answer for convention, answer in readings.items() if answer}
 
 
