@@ -1,5 +1,6 @@
 import pytest
 
+from chalkline.question_imports import storage
 from dev.demo.paper_builder import PaperBuilder
 from dev.demo.question_imports import build_demo_paper
 from tests.support.client import read_error, read_json, run_concurrently
@@ -112,6 +113,19 @@ def test_accept_adds_the_selected_drafts_in_order(sheet):
         "Unit of force?",
         "Value of g?",
     ]
+
+
+def test_accept_adds_the_drafts_of_every_batch(institute, monkeypatch):
+    monkeypatch.setattr(storage, "BATCH_SIZE", 2)
+    client = ImportClient(institute, b"Question,Answer\nOne?,1\nTwo?,2\nThree?,3")
+    client.accept_drafts()
+    assert [item["text"] for item in client.list_added_questions()] == ["One?", "Two?", "Three?"]
+
+
+def test_accepted_question_keeps_its_line_breaks(institute):
+    client = ImportClient(institute, b'Question,Answer\n"Given x = 2.\nFind x.",2')
+    client.accept_drafts()
+    assert [item["text"] for item in client.list_added_questions()] == ["Given x = 2.\nFind x."]
 
 
 def test_accepted_question_has_its_shuffle_flags(sheet):

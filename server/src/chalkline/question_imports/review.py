@@ -3,7 +3,6 @@
 from collections import Counter
 from collections.abc import Sequence
 from datetime import timedelta
-from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
@@ -96,9 +95,10 @@ def apply_answer_key(actor: Actor, import_id: UUID, text: str) -> AnswerKeyResul
     return AnswerKeyResult(drafts=changed, unused_entries=unused_entries)
 
 
-def list_image_ids(rows: Sequence[dict[str, Any]]) -> set[UUID]:
-    urls = [row["image_url"] for row in rows]
-    urls += [option["imageUrl"] for row in rows for option in row["options"]]
+def list_image_ids(drafts: Sequence[QuestionDraft]) -> set[UUID]:
+    """Return the images that the bank questions of `drafts` use."""
+    urls = [draft.image_url for draft in drafts]
+    urls += [item.image_url for draft in drafts if not draft.is_printed for item in draft.options]
     return {parse_image_id(url) for url in urls if url}
 
 
@@ -118,25 +118,24 @@ def accept_drafts(actor: Actor, import_id: UUID) -> AcceptedDrafts:
         )
 
     now = get_current_time()
-    rows = []
-    for index, draft in enumerate(drafts):
+    for draft in drafts:
         draft.question_id = uuid4()
-        rows.append(
-            {
-                **draft_rules.build_content(draft),
-                "id": draft.question_id,
-                "institute_id": actor.institute_id,
-                "created_by": actor.member_id,
-                # Distinct times keep the file's order in the bank.
-                "created_at": now + timedelta(microseconds=index),
-                "source": question_import.source,
-                "printed_text": draft.text if draft.is_printed else None,
-                "fingerprint": draft_rules.get_fingerprint(draft),
-            }
-        )
-    storage.insert_questions(rows)
+    storage.insert_questions(
+        {
+            **draft_rules.build_content(draft),
+            "id": draft.question_id,
+            "institute_id": actor.institute_id,
+            "created_by": actor.member_id,
+            # Distinct times keep the file's order in the bank.
+            "created_at": now + timedelta(microseconds=index),
+            "source": question_import.source,
+            "printed_text": draft.text if draft.is_printed else None,
+            "fingerprint": draft_rules.get_fingerprint(draft),
+        }
+        for index, draft in enumerate(drafts)
+    )
     storage.save_drafts(import_id, drafts)
     question_import.added_count += len(drafts)
-    question_import.image_ids = list(set(question_import.image_ids) - list_image_ids(rows))
+    question_import.image_ids = list(set(question_import.image_ids) - list_image_ids(drafts))
     db.session.commit()
     return AcceptedDrafts(added_count=len(drafts))

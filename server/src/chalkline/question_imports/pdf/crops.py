@@ -5,6 +5,7 @@ from functools import lru_cache, reduce
 from io import BytesIO
 
 from PIL import Image, ImageChops
+from PIL.WebPImagePlugin import WebPImageFile
 from pypdfium2 import PdfDocument
 
 from chalkline.images.encoding import EncodedImage
@@ -16,6 +17,8 @@ MARGIN_POINTS = 1.5
 PADDING_PIXELS = 10
 # Taller blank space is left out of a crop.
 MAX_GAP_POINTS = 16
+# Importing this plugin keeps Pillow from importing all of its plugins on the first save().
+IMAGE_FORMAT = WebPImageFile.format
 POSTERIZED_LEVELS = [round(value / 17) * 17 for value in range(256)]
 
 
@@ -59,7 +62,7 @@ def encode_text_picture(picture: Image.Image) -> EncodedImage:
     picture.thumbnail((MAX_PAGE_SIDE_PIXELS, MAX_PAGE_SIDE_PIXELS))
     posterized = picture.point(POSTERIZED_LEVELS * len(picture.getbands()))
     output = BytesIO()
-    posterized.save(output, "WEBP", lossless=True, quality=0, method=0)
+    posterized.save(output, IMAGE_FORMAT, lossless=True, quality=0, method=0)
     return EncodedImage(output.getvalue(), *picture.size)
 
 
