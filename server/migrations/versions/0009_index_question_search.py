@@ -11,7 +11,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_questions_search",
         "questions",
-        ["text", "topic"],
+        ["text", "printed_text", "topic"],
         postgresql_using="gin",
-        postgresql_ops={"text": "gin_trgm_ops", "topic": "gin_trgm_ops"},
+        postgresql_ops=dict.fromkeys(["text", "printed_text", "topic"], "gin_trgm_ops"),
     )

@@ -1,10 +1,12 @@
 """The Celery application. Schedules are database rows that periodic tasks poll."""
 
+import gc
 from collections.abc import Callable
 from enum import StrEnum
 from typing import Any
 
 from celery import Celery, Task, shared_task
+from celery.signals import worker_init
 from flask import Flask
 from kombu import Queue
 
@@ -39,6 +41,14 @@ def schedule_task(
         return function
 
     return register_task
+
+
+@worker_init.connect
+def configure_garbage_collector(**_arguments: object) -> None:
+    # Otherwise a task that builds thousands of objects triggers scans of every imported module.
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(20_000)
 
 
 def configure_celery(app: Flask, settings: Settings) -> None:

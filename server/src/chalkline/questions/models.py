@@ -57,9 +57,10 @@ class Question(QuestionContent, InstituteRecord):
         Index(
             "ix_questions_search",
             "text",
+            "printed_text",
             "topic",
             postgresql_using="gin",
-            postgresql_ops={"text": "gin_trgm_ops", "topic": "gin_trgm_ops"},
+            postgresql_ops=dict.fromkeys(["text", "printed_text", "topic"], "gin_trgm_ops"),
         ),
     )
 
