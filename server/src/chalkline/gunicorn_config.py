@@ -1,9 +1,10 @@
 """Start the API with `gunicorn -c python:chalkline.gunicorn_config`."""
 
-import gc
 import os
 import resource
 from typing import Any
+
+from chalkline.core.garbage_collection import configure_garbage_collector
 
 wsgi_app = "chalkline.wsgi:app"
 bind = "127.0.0.1:8000"
@@ -33,7 +34,4 @@ def post_worker_init(worker: Any) -> None:
     # A worker with siblings accepts one connection per event loop iteration, to share their
     # listener. With reuse_port it has its own, where a burst would wait until the phones time out.
     worker.cfg.set("workers", 1)
-    # Thousands of long-lived connections make full collections slow, so run them less often.
-    gc.collect()
-    gc.freeze()
-    gc.set_threshold(20_000, 20, 100)
+    configure_garbage_collector()

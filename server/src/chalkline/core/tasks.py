@@ -5,10 +5,12 @@ from enum import StrEnum
 from typing import Any
 
 from celery import Celery, Task, shared_task
+from celery.signals import worker_init
 from flask import Flask
 from kombu import Queue
 
 from chalkline.config import Settings
+from chalkline.core.garbage_collection import configure_garbage_collector
 
 
 class TaskQueue(StrEnum):
@@ -39,6 +41,9 @@ def schedule_task(
         return function
 
     return register_task
+
+
+worker_init.connect(configure_garbage_collector)
 
 
 def configure_celery(app: Flask, settings: Settings) -> None:
