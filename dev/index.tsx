@@ -30,6 +30,9 @@ function parseInitialState() {
   return { routes: name === 'Tabs' ? [{ name, params }] : [{ name: 'Tabs' }, { name, params }] };
 }
 
+// A phone has every font installed, so none may be left to load after the preview goes offline.
+document.fonts.forEach(font => font.load());
+
 createRoot(document.getElementById('root')!).render(
   innerWidth >= MIN_SHELL_WIDTH ? (
     <PreviewShell apiUrl={usesFakeApi ? undefined : apiUrl} />

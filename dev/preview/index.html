@@ -69,6 +69,14 @@
         justify-content: space-between;
         margin: 4px 0;
       }
+      .shell select {
+        width: 120px;
+        padding: 2px 6px;
+        border: 1px solid #c9cedd;
+        border-radius: 8px;
+        background: #fff;
+        font: inherit;
+      }
       .shell code {
         user-select: all;
       }

@@ -7,7 +7,7 @@ import type { ListFilters, Schemas } from './types';
 import { useApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
 
-export const CONTENT_KEY = ['content'];
+const CONTENT_KEY = ['content'];
 export const CONTENT_LISTS_KEY = [...CONTENT_KEY, 'list'];
 
 export function useContentList(filters: ListFilters<'/content'>, refetchInterval?: number) {

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useApi, useSession } from '../context/MemberContext';
 import { SESSION_KEY } from './auth';
 import { REPORTS_KEY } from './reports';
@@ -14,13 +14,22 @@ export function useInstitutePath() {
   return { id: useSession().institute.id };
 }
 
-export function useSubjects() {
+function useSubjectQueryOptions() {
   const api = useApi();
   const path = useInstitutePath();
-  return useQuery({
+  return queryOptions({
     queryKey: SUBJECTS_KEY,
     queryFn: () => fetchAllPages(query => api.get('/institutes/{id}/subjects', { path, query })),
   });
+}
+
+export function useSubjects() {
+  return useQuery(useSubjectQueryOptions());
+}
+
+/** Accepts a stale list, so that the result screens of a whole batch add no requests. */
+export function useCachedSubjects() {
+  return useQuery({ ...useSubjectQueryOptions(), refetchOnMount: false });
 }
 
 /** The classrooms that the member may see. */

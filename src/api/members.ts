@@ -10,7 +10,7 @@ import type { ListFilters, Schemas } from './types';
 import { useApiMutation } from './useApiMutation';
 import { fetchAllPages, usePagedQuery } from './usePagedQuery';
 
-export const MEMBERS_KEY = ['members'];
+const MEMBERS_KEY = ['members'];
 
 const ENROLMENT_KEYS = [MEMBERS_KEY, BATCHES_KEY, INVOICES_KEY, REPORTS_KEY];
 const STAFF_ROLES = ['teacher', 'management'] as const;

@@ -1,8 +1,12 @@
 const MINUS_SIGN = '−';
 
+export function selectPlural(count: number, singular: string, plural = `${singular}s`): string {
+  return count === 1 ? singular : plural;
+}
+
 /** "1 question", "2 questions". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, singular: string, plural?: string): string {
+  return `${count.toLocaleString('en')} ${selectPlural(count, singular, plural)}`;
 }
 
 export function formatMarks(marks: number): string {
@@ -40,6 +44,10 @@ export function formatTimeSpan(durationMs: number): string {
 /** Joins the non-empty parts with a middle dot. */
 export function joinDetails(...parts: Array<string | false | null | undefined>): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+export function matchesSearch(text: string, search: string): boolean {
+  return text.toLowerCase().includes(search.trim().toLowerCase());
 }
 
 export function capitalizeFirst(text: string): string {

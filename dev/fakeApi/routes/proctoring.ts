@@ -24,7 +24,7 @@ export function createMonitorRow(name: string, fields: Partial<MonitorRow> = {})
   };
 }
 
-export function createProctorReport(student: MonitorRow): Schemas['ProctorReport'] {
+function createProctorReport(student: MonitorRow): Schemas['ProctorReport'] {
   return {
     exam: createExam({ proctored: true }),
     isReleased: false,

@@ -15,12 +15,7 @@ interface Props extends Action {
 export function Chip({ label, onPress, isSelected = false, role = 'button', trailingIcon }: Props) {
   const color = isSelected ? 'onDark' : 'primary';
   return (
-    <Touchable
-      role={role}
-      aria-selected={role === 'tab' ? isSelected : undefined}
-      onPress={onPress}
-      style={styles.target}
-    >
+    <Touchable role={role} aria-selected={isSelected} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, isSelected && styles.selected]}>
         <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}

@@ -1,6 +1,7 @@
 import { Animated, StyleSheet, View } from 'react-native';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { colors, radii, type ColorName } from '../../theme';
+import { clampNumber } from '../../utils/numbers';
 
 interface Props {
   /** From 0 to 1. Other values are clamped, and NaN counts as 0. */
@@ -11,7 +12,7 @@ interface Props {
 }
 
 export function ProgressBar({ ratio, label, color = 'accent', isOnDark }: Props) {
-  const percent = Math.min(Math.max(ratio || 0, 0), 1) * 100;
+  const percent = clampNumber(ratio || 0, 0, 1) * 100;
   const width = useAnimatedNumber(percent, { affectsLayout: true }).interpolate({
     inputRange: [0, 100],
     outputRange: ['0%', '100%'],

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radii } from '../../theme';
+import { Animated, StyleSheet, View } from 'react-native';
+import { usePulse } from '../../hooks/usePulse';
+import { colors, radii, spacing } from '../../theme';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
 
@@ -38,17 +39,24 @@ export function Skeleton({
   itemCount?: number;
 }) {
   const Item = shape === 'rows' ? RowSkeleton : CardSkeleton;
+  const opacity = usePulse();
   return (
-    <Column accessible role="progressbar" aria-label="Loading">
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={[styles.list, { opacity }]}
+    >
       {shape === 'detail' && <View style={styles.hero} />}
       {Array.from({ length: itemCount }, (_, index) => (
         <Item key={index} />
       ))}
-    </Column>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { gap: spacing.md },
   block: { borderRadius: radii.control, backgroundColor: colors.fill },
   badge: { width: 84, height: 22 },
   title: { width: '78%', height: 16 },

@@ -3,7 +3,7 @@ import { AppText } from '../atoms/AppText';
 import { Column, Row } from '../atoms/Layout';
 import { ProgressBar } from '../atoms/ProgressBar';
 
-export interface ChartBar {
+interface ChartBar {
   label: string;
   value: number;
   /** The value as the user reads it, such as "₹12,500". */

@@ -7,6 +7,9 @@ import { IconButton } from '../atoms/IconButton';
 import { Row } from '../atoms/Layout';
 import { inputStyles } from './TextField';
 
+/** A list with fewer items than this shows no search field. */
+export const MIN_SEARCHABLE_COUNT = 12;
+
 interface Props {
   label: string;
   value: string;

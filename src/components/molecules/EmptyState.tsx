@@ -30,7 +30,11 @@ export function EmptyState({ icon, title = 'Nothing yet', message, action }: Emp
           {message}
         </AppText>
       </Column>
-      {action && <Button {...action} />}
+      {action && (
+        <Column style={styles.action}>
+          <Button {...action} />
+        </Column>
+      )}
     </Column>
   );
 }
@@ -52,4 +56,5 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): unkn
 
 const styles = StyleSheet.create({
   state: { paddingHorizontal: spacing.xl, paddingVertical: spacing.xxl },
+  action: { minWidth: 160 },
 });

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
+import { AppText } from '../atoms/AppText';
 import { Gradient } from '../atoms/Gradient';
 import { Column } from '../atoms/Layout';
 
@@ -9,6 +10,17 @@ export function HeroCard({ isCompact, children }: PropsWithChildren<{ isCompact?
     <Column style={[styles.card, isCompact && styles.compact]}>
       <Gradient ringRadius={104} />
       {children}
+    </Column>
+  );
+}
+
+export function HeroHeading({ title, message }: { title: string; message: string }) {
+  return (
+    <Column gap="xs">
+      <AppText variant="title" color="onDark">
+        {title}
+      </AppText>
+      <AppText color="onDarkSecondary">{message}</AppText>
     </Column>
   );
 }

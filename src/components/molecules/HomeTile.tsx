@@ -18,7 +18,7 @@ export interface HomeTileProps {
 export function HomeTile({ icon, tone, title, caption, onPress }: HomeTileProps) {
   return (
     <Card padding="md" style={styles.tile} onPress={onPress}>
-      <Row gap="md">
+      <Row>
         <IconTile icon={icon} tone={tone} />
         <Column gap="xxs" isFlexible>
           <AppText variant="strong" numberOfLines={1} adjustsFontSizeToFit isTabular>

@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { fonts, radii, spacing, tones } from '../../theme';
+import { joinDetails } from '../../utils/text';
 import { AppText } from '../atoms/AppText';
 import { Button, type Action } from '../atoms/Button';
 import { Icon } from '../atoms/Icon';
@@ -16,8 +18,14 @@ interface Props {
 }
 
 export function Notice({ title, message, tone = 'warning', icon = CircleAlert, action }: Props) {
+  const isError = tone === 'danger';
+  useAnnouncement(isError ? joinDetails(title, message) : undefined);
   return (
-    <Row gap="md" aria-live="polite" style={[styles.notice, { backgroundColor: tones[tone].fill }]}>
+    <Row
+      gap="md"
+      aria-live={isError ? 'off' : 'polite'}
+      style={[styles.notice, { backgroundColor: tones[tone].fill }]}
+    >
       <Icon icon={icon} color={tone} />
       <AppText color={tone} isFlexible>
         {title ? <AppText color={tone} style={styles.title}>{`${title} `}</AppText> : null}

@@ -1,11 +1,16 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import type { Action } from '../atoms/Button';
 import { Row } from '../atoms/Layout';
 import { TextButton } from '../atoms/TextButton';
 
-export function SectionHeader({ title, action }: { title: string; action?: Action }) {
+interface Props {
+  title: string;
+  action?: Action;
+}
+
+export function SectionHeader({ title, action }: Props) {
   return (
     <Row style={styles.header}>
       <AppText variant="heading" role="heading" isFlexible>
@@ -16,6 +21,16 @@ export function SectionHeader({ title, action }: { title: string; action?: Actio
   );
 }
 
+/** A SectionHeader as the first child of a Card, without the space that its touch target adds. */
+export function CardHeader(props: Props) {
+  return (
+    <View style={styles.cardHeader}>
+      <SectionHeader {...props} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   header: { minHeight: sizes.touchTarget, marginTop: -spacing.xs, marginBottom: -spacing.sm },
+  cardHeader: { marginTop: -spacing.sm },
 });

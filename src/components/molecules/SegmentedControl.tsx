@@ -1,13 +1,25 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { Animated, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { Touchable } from '../atoms/Touchable';
 import type { ChoiceProps } from './choices';
 
+function SelectionIndicator({ layout }: { layout: LayoutRectangle }) {
+  const left = useAnimatedNumber(layout.x, { affectsLayout: true });
+  const width = useAnimatedNumber(layout.width, { affectsLayout: true });
+  return <Animated.View style={[styles.selected, styles.indicator, { left, width }]} />;
+}
+
 export function SegmentedControl<Value>({ choices, value, onChange }: ChoiceProps<Value>) {
+  const [layoutsByIndex, setLayoutsByIndex] = useState<Record<number, LayoutRectangle>>({});
+  // Until it is measured, the selected segment draws its own fill.
+  const selectedLayout = layoutsByIndex[choices.findIndex(choice => choice.value === value)];
   return (
     <View role="tablist" style={styles.track}>
-      {choices.map(choice => {
+      {selectedLayout && <SelectionIndicator layout={selectedLayout} />}
+      {choices.map((choice, index) => {
         const isSelected = choice.value === value;
         return (
           <Touchable
@@ -16,7 +28,10 @@ export function SegmentedControl<Value>({ choices, value, onChange }: ChoiceProp
             aria-selected={isSelected}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(choice.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setLayoutsByIndex(layouts => ({ ...layouts, [index]: layout }))
+            }
+            style={[styles.segment, isSelected && !selectedLayout && styles.selected]}
           >
             <AppText variant="label" color={isSelected ? 'onDark' : 'textSecondary'} align="center">
               {choice.label}
@@ -41,7 +56,7 @@ const styles = StyleSheet.create({
     minHeight: 36,
     justifyContent: 'center',
     paddingHorizontal: 10,
-    borderRadius: 9,
   },
-  selected: { backgroundColor: colors.primary },
+  selected: { borderRadius: 9, backgroundColor: colors.primary },
+  indicator: { position: 'absolute', top: spacing.xs, bottom: spacing.xs },
 });

@@ -1,16 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../theme';
+import { matchesSearch } from '../../utils/text';
 import { AppText } from '../atoms/AppText';
 import { Button } from '../atoms/Button';
 import { Column } from '../atoms/Layout';
 import { SelectionMark } from '../atoms/SelectionMark';
 import { Touchable } from '../atoms/Touchable';
-import { SearchField } from '../fields/SearchField';
+import { MIN_SEARCHABLE_COUNT, SearchField } from '../fields/SearchField';
 import type { Choice } from '../molecules/choices';
 import { Sheet } from './Sheet';
-
-const MIN_SEARCHABLE_COUNT = 12;
 
 interface Props<Value> {
   title: string;
@@ -35,9 +34,7 @@ export function ChoiceSheet<Value>({
   onClose,
 }: Props<Value>) {
   const [search, setSearch] = useState('');
-  const matches = choices.filter(choice =>
-    choice.label.toLowerCase().includes(search.trim().toLowerCase()),
-  );
+  const matches = choices.filter(choice => matchesSearch(choice.label, search));
 
   function selectValue(value: Value) {
     onSelect(value);

@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Animated, BackHandler, Keyboard, Platform, StyleSheet } from 'react-native';
 import type { DialogRequest } from '../../context/FeedbackContext';
+import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { Button } from '../atoms/Button';
@@ -14,6 +16,9 @@ export function Dialog({
   isDestructive,
   resolve,
 }: DialogRequest) {
+  const opacity = useAnimatedNumber(1, { initialValue: 0 });
+  useAnnouncement(`${title}\n${message}`);
+
   useEffect(() => {
     Keyboard.dismiss();
     if (Platform.OS !== 'android') {
@@ -27,7 +32,7 @@ export function Dialog({
   }, [resolve]);
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.scrim]}>
+    <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity }]}>
       <Column role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
         <AppText variant="title" role="heading">
           {title}
@@ -50,7 +55,7 @@ export function Dialog({
           />
         </Row>
       </Column>
-    </View>
+    </Animated.View>
   );
 }
 

@@ -67,7 +67,7 @@ export function Header({
             <AppText
               variant="caption"
               color={isDark ? 'onDarkSecondary' : 'textSecondary'}
-              numberOfLines={2}
+              numberOfLines={isTabScreen ? 1 : 2}
             >
               {subtitle}
             </AppText>

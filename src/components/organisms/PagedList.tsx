@@ -1,14 +1,9 @@
 import type { PagedQuery } from '../../api/usePagedQuery';
 import { Button } from '../atoms/Button';
 import { Skeleton, type SkeletonShape } from '../atoms/Skeleton';
-import {
-  EmptyState,
-  ErrorState,
-  NoMatchesState,
-  type EmptyStateProps,
-} from '../molecules/EmptyState';
+import { EmptyState, NoMatchesState, type EmptyStateProps } from '../molecules/EmptyState';
 import { List, type ListProps } from './List';
-import { StaleDataNotice } from './QueryView';
+import { QueryPlaceholder, StaleDataNotice } from './QueryView';
 
 interface Props<Item> extends Pick<ListProps<Item>, 'getKey' | 'renderItem' | 'header'> {
   query: PagedQuery<Item>;
@@ -34,7 +29,7 @@ export function PagedList<Item>({
     if (data) {
       return isFiltered ? <NoMatchesState /> : <EmptyState {...emptyState} />;
     }
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton shape={skeleton} />;
+    return <QueryPlaceholder error={error} onRetry={refetch} skeleton={skeleton} />;
   }
 
   function renderFooter() {

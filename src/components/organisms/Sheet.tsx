@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useRef, type PropsWithChildren, type ReactNode, type RefObject } from 'react';
 import {
   Animated,
   KeyboardAvoidingView,
@@ -10,12 +10,18 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createRequiredContext } from '../../context/createRequiredContext';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { IconButton } from '../atoms/IconButton';
 import { Column, Row } from '../atoms/Layout';
 import { FeedbackHost } from './FeedbackHost';
+
+const [SheetScrollContext, useSheetScrollView] =
+  createRequiredContext<RefObject<ScrollView | null>>('SheetScrollContext');
+
+export { useSheetScrollView };
 
 interface Props {
   title: string;
@@ -26,6 +32,8 @@ interface Props {
 /** A bottom sheet that is open for as long as it is mounted. Its content scrolls. */
 export function Sheet({ title, footer, onClose, children }: PropsWithChildren<Props>) {
   const insets = useSafeAreaInsets();
+  const scrollView = useRef<ScrollView>(null);
+  const opacity = useAnimatedNumber(1, { initialValue: 0 });
   const translateY = useAnimatedNumber(0, { initialValue: 320 });
   const position = {
     marginTop: insets.top + spacing.xl,
@@ -41,7 +49,8 @@ export function Sheet({ title, footer, onClose, children }: PropsWithChildren<Pr
       onRequestClose={onClose}
     >
       <FeedbackHost>
-        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+          <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity }]} />
           <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
           <Animated.View style={[styles.sheet, position]}>
             <View style={styles.handle} />
@@ -51,10 +60,14 @@ export function Sheet({ title, footer, onClose, children }: PropsWithChildren<Pr
               </AppText>
               <IconButton icon={X} label="Close" onPress={onClose} />
             </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
-              {children}
+            <ScrollView
+              ref={scrollView}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.section, Boolean(footer) && styles.bodyAboveFooter]}
+            >
+              <SheetScrollContext value={scrollView}>{children}</SheetScrollContext>
             </ScrollView>
-            {footer && <Column style={styles.section}>{footer}</Column>}
+            {footer && <Column style={[styles.section, styles.footer]}>{footer}</Column>}
           </Animated.View>
         </KeyboardAvoidingView>
       </FeedbackHost>
@@ -63,7 +76,8 @@ export function Sheet({ title, footer, onClose, children }: PropsWithChildren<Pr
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: colors.scrim },
+  frame: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  scrim: { backgroundColor: colors.scrim },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
@@ -80,4 +94,6 @@ const styles = StyleSheet.create({
   },
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   section: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  bodyAboveFooter: { paddingBottom: spacing.xs },
+  footer: { paddingTop: spacing.md },
 });

@@ -3,15 +3,12 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useRef, useState } from 'react';
 import { Image, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { colors, spacing } from '../../theme';
+import { clampNumber } from '../../utils/numbers';
 import { IconButton } from '../atoms/IconButton';
 import { Row } from '../atoms/Layout';
 
 const MAX_SCALE = 6;
 const BUTTON_ZOOM_FACTOR = 1.6;
-
-function clampNumber(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 /** The centre of the touches, and the distance between the first two. */
 function measureTouches({ nativeEvent }: GestureResponderEvent) {

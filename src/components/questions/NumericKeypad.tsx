@@ -1,6 +1,6 @@
 import Delete from 'lucide-react-native/icons/delete';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { IconButton } from '../atoms/IconButton';
@@ -36,6 +36,7 @@ export function NumericKeypad({ value, onChange }: Props) {
     const isNumber = /\d/.test(nextText);
     setPrefix(isNumber ? '' : nextText);
     onChange(isNumber ? nextText : '');
+    AccessibilityInfo.announceForAccessibility(nextText.replace('-', 'minus ') || 'Empty');
   }
 
   return (
@@ -44,7 +45,7 @@ export function NumericKeypad({ value, onChange }: Props) {
         <AppText
           variant={text ? 'title' : 'input'}
           color={text ? 'text' : 'textSecondary'}
-          aria-live="polite"
+
           isTabular
           isFlexible
         >

@@ -12,7 +12,7 @@ const CLEAR_DISCRIMINATION = 0.2;
 const RELIABLE_ALPHA = 0.8;
 const FAIR_ALPHA = 0.6;
 
-export const ADJUSTMENT_LABELS: Record<Schemas['Adjustment'], string> = {
+const ADJUSTMENT_LABELS: Record<Schemas['Adjustment'], string> = {
   full_marks: 'Full marks for all',
   dropped: 'Dropped',
 };

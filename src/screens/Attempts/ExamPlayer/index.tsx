@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAttemptSession } from '../../../api/attempts';
-import { ErrorState, Header, Screen, ScrollBody, Skeleton } from '../../../components';
+import { Header, QueryPlaceholder, Screen, ScrollBody } from '../../../components';
 import { useStore } from '../../../hooks/useStore';
 import type { AttemptSession } from '../../../modules/answerQueue/AttemptSession';
 import type { ScreenProps } from '../../../navigation/types';
@@ -51,7 +51,7 @@ export function ExamPlayerScreen({ navigation, route }: ScreenProps<'ExamPlayer'
   return (
     <Screen header={<Header title="Opening your test" isDark />}>
       <ScrollBody>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton shape="rows" />}
+        <QueryPlaceholder error={error} onRetry={refetch} skeleton="rows" />
       </ScrollBody>
     </Screen>
   );

@@ -5,11 +5,10 @@ import type { Schemas } from '../../../api/types';
 import {
   ChipBar,
   EmptyState,
-  ErrorState,
   Header,
   List,
+  QueryPlaceholder,
   Screen,
-  Skeleton,
   StaleDataNotice,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -35,11 +34,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
     number: index + 1,
   }));
   const openQuestion = questions.find(question => question.id === openQuestionId);
-  const loadingState = error ? (
-    <ErrorState error={error} onRetry={refetch} />
-  ) : (
-    <Skeleton shape="detail" />
-  );
+  const loadingState = <QueryPlaceholder error={error} onRetry={refetch} skeleton="detail" />;
 
   function raiseDoubt({ id, text }: NumberedQuestion) {
     setOpenQuestionId(undefined);

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useAssignedExams } from '../../../api/attempts';
-import { getErrorMessage } from '../../../api/errorMessages';
 import type { Schemas } from '../../../api/types';
 import {
   AppText,
@@ -9,12 +8,14 @@ import {
   Column,
   ExamBadges,
   HeroCard,
+  HeroHeading,
   ListRow,
-  Notice,
+  LoadErrorNotice,
   RowGroup,
   Skeleton,
   StaleDataNotice,
 } from '../../../components';
+import { useSession } from '../../../context/MemberContext';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { capitalizeFirst, formatCount, joinDetails } from '../../../utils/text';
 import { findUnfinishedAttempt, useExamNavigation } from '../hooks/useExamNavigation';
@@ -58,6 +59,36 @@ function ExamHero({ exam }: { exam: Schemas['AssignedExam'] }) {
   );
 }
 
+function NoExamsHero() {
+  const navigation = useNavigation();
+  const hasBatch = useSession().member.batchIds.length > 0;
+  return (
+    <HeroCard>
+      <HeroHeading
+        title="No tests today"
+        message={
+          hasBatch
+            ? 'When a teacher sets one for your batch, it appears here.'
+            : 'You’re not in a batch yet. Ask the office to add you to one.'
+        }
+      />
+      {hasBatch ? (
+        <Button
+          label="See your lectures"
+          variant="accent"
+          onPress={() => navigation.navigate('Tabs', { screen: 'StudentContent' })}
+        />
+      ) : (
+        <Button
+          label="Contact institute"
+          variant="accent"
+          onPress={() => navigation.navigate('ContactInstitute')}
+        />
+      )}
+    </HeroCard>
+  );
+}
+
 /** The student's most pressing exam as the hero card, and a link to today's others. */
 export function TodayExamsSection() {
   const navigation = useNavigation();
@@ -69,11 +100,7 @@ export function TodayExamsSection() {
 
   if (!available.data || !upcoming.data) {
     return error ? (
-      <Notice
-        title="Couldn’t load your tests."
-        message={getErrorMessage(error)}
-        action={{ label: 'Retry', onPress: refetchExams }}
-      />
+      <LoadErrorNotice title="Couldn’t load your tests." error={error} onRetry={refetchExams} />
     ) : (
       <Skeleton shape="detail" itemCount={0} />
     );
@@ -93,18 +120,7 @@ export function TodayExamsSection() {
   return (
     <>
       {error && <StaleDataNotice onRetry={refetchExams} />}
-      {featuredExam ? (
-        <ExamHero exam={featuredExam} />
-      ) : (
-        <HeroCard>
-          <AppText variant="title" color="onDark">
-            No tests today
-          </AppText>
-          <AppText color="onDarkSecondary">
-            When a teacher sets one for your batch, it appears here.
-          </AppText>
-        </HeroCard>
-      )}
+      {featuredExam ? <ExamHero exam={featuredExam} /> : <NoExamsHero />}
       {otherExams.length > 0 && (
         <RowGroup>
           <ListRow

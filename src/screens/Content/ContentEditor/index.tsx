@@ -1,5 +1,5 @@
 import { useContent } from '../../../api/content';
-import { ErrorState, Header, Screen, ScrollBody, Skeleton } from '../../../components';
+import { Header, QueryPlaceholder, Screen, ScrollBody } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
 import { EditorForm } from './components/EditorForm';
 
@@ -11,7 +11,7 @@ function ExistingContentEditor({ contentId }: { contentId: string }) {
   return (
     <Screen header={<Header title="Edit lecture" />}>
       <ScrollBody>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
+        <QueryPlaceholder error={error} onRetry={refetch} />
       </ScrollBody>
     </Screen>
   );

@@ -79,8 +79,8 @@ export function ContentPlayerScreen({ route }: ScreenProps<'ContentPlayer'>) {
           </AppText>
         </Column>
         {role === 'student' && <StudentActions content={content} />}
-        {role === 'student' && <ContentDoubtRow content={content} />}
         {content.body !== null && <TextReader contentId={content.id} text={content.body} />}
+        {role === 'student' && <ContentDoubtRow content={content} />}
       </ScrollBody>
     </Screen>
   );

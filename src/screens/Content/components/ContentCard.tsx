@@ -13,6 +13,11 @@ interface Props {
   actions?: ReactNode;
 }
 
+/** Keeps "130 KB" or "42 min" on one line. */
+function preventUnitBreaks(text: string): string {
+  return text.replace(/(\d) (min|h|[KMG]B)\b/g, '$1\u00A0$2');
+}
+
 /** A list row that opens the content once it is ready. Children go below it. */
 export function ContentCard({
   content,
@@ -41,7 +46,7 @@ export function ContentCard({
                   {'New · '}
                 </AppText>
               )}
-              {details}
+              {preventUnitBreaks(details)}
             </AppText>
           </Column>
         </Touchable>

@@ -1,9 +1,9 @@
 import { Image, StyleSheet, View, type ViewProps } from 'react-native';
 import { useCachedImage } from '../../../api/images';
-import { useSubjects } from '../../../api/institute';
 import type { Schemas } from '../../../api/types';
 import { Gradient, Icon } from '../../../components';
-import { colors, getSeriesColor, radii, spacing } from '../../../theme';
+import { useSubjectColor } from '../../../hooks/useSubjectColor';
+import { colors, radii, spacing } from '../../../theme';
 import { CONTENT_KINDS } from '../contentText';
 
 const CORNER_ICON_SIZE = 13;
@@ -20,11 +20,10 @@ interface Props extends Pick<ViewProps, 'style'> {
 
 /** The content's picture, or its subject's colour, under the icon of its kind. */
 export function ContentThumbnail({ content, iconSize = 16, style = styles.rowSize }: Props) {
-  const { data: subjects = [] } = useSubjects();
-  const subjectIndex = subjects.findIndex(subject => subject.id === content.subjectId);
+  const getSubjectColor = useSubjectColor();
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      <Gradient startColor={getSeriesColor(subjectIndex)} />
+      <Gradient startColor={getSubjectColor(content.subject.name)} />
       {content.thumbnailUrl && <ThumbnailImage url={content.thumbnailUrl} />}
       <View
         style={[styles.disc, content.thumbnailUrl ? styles.cornerDisc : { padding: iconSize / 2 }]}

@@ -2,7 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useContentList } from '../../../api/content';
 import type { Schemas } from '../../../api/types';
-import { AppText, Notice, Row, SectionHeader, Skeleton, Touchable } from '../../../components';
+import {
+  AppText,
+  LoadErrorNotice,
+  Row,
+  SectionHeader,
+  Skeleton,
+  Touchable,
+} from '../../../components';
 import { radii, spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { formatLength } from '../contentText';
@@ -34,7 +41,7 @@ export function NewContentSection() {
 
   if (!data) {
     return error ? (
-      <Notice message="Couldn’t load new lectures." action={{ label: 'Retry', onPress: refetch }} />
+      <LoadErrorNotice title="Couldn’t load new lectures." error={error} onRetry={refetch} />
     ) : (
       <Skeleton shape="rows" itemCount={1} />
     );

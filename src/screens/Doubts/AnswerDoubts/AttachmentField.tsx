@@ -4,15 +4,15 @@ import type { Schemas } from '../../../api/types';
 import {
   AddImageButton,
   AppText,
+  Button,
   Card,
   Column,
   IconButton,
-  ProgressBar,
   Row,
   TextButton,
+  UploadProgress,
 } from '../../../components';
 import { useAction } from '../../../hooks/useAction';
-import { formatPercent } from '../../../utils/text';
 import { AnswerMedia } from '../components/AnswerMedia';
 import { useRecordingUpload } from './useRecordingUpload';
 
@@ -40,14 +40,9 @@ export function AttachmentField({ value, onChange }: Props) {
 
   if (isUploading) {
     return (
-      <Card gap="xs">
-        <Row>
-          <AppText variant="strong" isFlexible isTabular>
-            Uploading · {formatPercent(uploadedRatio)}
-          </AppText>
-          <TextButton label="Cancel" color="danger" onPress={cancelUpload} />
-        </Row>
-        <ProgressBar ratio={uploadedRatio} label="Upload" />
+      <Card>
+        <UploadProgress ratio={uploadedRatio} label="Upload" statusText="Uploading" />
+        <Button label="Cancel" variant="outline" isSmall onPress={cancelUpload} />
       </Card>
     );
   }

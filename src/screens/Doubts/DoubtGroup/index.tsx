@@ -7,15 +7,14 @@ import type { Schemas } from '../../../api/types';
 import { useLinkedRefetch } from '../../../api/useLinkedRefetch';
 import {
   Button,
-  ErrorState,
   Header,
   ListRow,
   PagedList,
+  QueryPlaceholder,
   RowGroup,
   Screen,
   ScrollBody,
   SegmentedControl,
-  Skeleton,
 } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
 import { formatCount } from '../../../utils/text';
@@ -101,7 +100,7 @@ export function DoubtGroupScreen({ navigation, route }: ScreenProps<'DoubtGroup'
         <GroupDoubts group={group} />
       ) : (
         <ScrollBody>
-          {query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Skeleton />}
+          <QueryPlaceholder error={query.error} onRetry={query.refetch} />
         </ScrollBody>
       )}
     </Screen>

@@ -11,7 +11,6 @@ import {
   Row,
   Screen,
   ScrollBody,
-  TextButton,
 } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
 import { AnswerCard } from '../components/AnswerCard';
@@ -83,14 +82,14 @@ export function DoubtThreadScreen({ navigation, route }: ScreenProps<'DoubtThrea
     >
       <ScrollBody onRefresh={query.refetch}>
         {latestDoubt && (
-          <Card gap="xs">
+          <Card>
             <TargetSummary target={latestDoubt} />
-            <Row>
-              <TextButton
-                label={latestDoubt.attemptId ? 'See solution' : 'Open lecture'}
-                onPress={() => openTarget(latestDoubt)}
-              />
-            </Row>
+            <Button
+              label={latestDoubt.attemptId ? 'See solution' : 'Open lecture'}
+              variant="outline"
+              isSmall
+              onPress={() => openTarget(latestDoubt)}
+            />
           </Card>
         )}
         <QueryView query={query} skeleton="cards">

@@ -57,7 +57,7 @@ export function RaiseDoubtScreen({ navigation, route }: ScreenProps<'RaiseDoubt'
       {isError && (
         <Notice
           message="Couldn’t check for earlier answers."
-          action={{ label: 'Try again', onPress: refetch }}
+          action={{ label: 'Retry', onPress: refetch }}
         />
       )}
       {answers.length > 0 && (

@@ -4,12 +4,12 @@ import type { Schemas } from '../../../api/types';
 import { AppText, Card, Column, Divider, ExamBadges, Icon, Row } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { capitalizeFirst, formatCount, joinDetails } from '../../../utils/text';
-import { useBatchNames } from '../hooks/useBatchNames';
+import { useBatchNameFormatter } from '../../Setup/hooks/useBatchNameFormatter';
 
 export function ExamCard({ exam }: { exam: Schemas['ExamResponse'] }) {
   const navigation = useNavigation();
   const { formatWindow } = useFormatters();
-  const batchNames = useBatchNames(exam.batchIds);
+  const formatBatchNames = useBatchNameFormatter();
   return (
     <Card onPress={() => navigation.navigate('ExamDetail', { examId: exam.id })}>
       <ExamBadges exam={exam} />
@@ -25,7 +25,7 @@ export function ExamCard({ exam }: { exam: Schemas['ExamResponse'] }) {
           {joinDetails(
             formatCount(exam.questionIds.length, 'question'),
             `${exam.durationMin} min`,
-            batchNames,
+            formatBatchNames(exam.batchIds),
           )}
         </AppText>
         <Icon icon={ChevronRight} color="textSecondary" />

@@ -6,6 +6,7 @@ import { useMonitorSummary } from '../../../api/proctoring';
 import type { Schemas } from '../../../api/types';
 import { AppText, Button, Column, HeroCard, IconTile, Row } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { FirstExamCard } from './FirstExamCard';
 
 function RunningExamRow({ exam }: { exam: Schemas['ExamResponse'] }) {
   const navigation = useNavigation();
@@ -35,12 +36,12 @@ function RunningExamRow({ exam }: { exam: Schemas['ExamResponse'] }) {
   );
 }
 
-/** The exams that are open now. Practice tests need no supervision, so they are left out. */
+/** The teacher's hero card. Practice tests need no supervision, so they are left out. */
 export function RunningExamsCard() {
   const { data } = useExams({ status: 'open', limit: 200 });
   const exams = data?.items.filter(exam => exam.kind === 'exam') ?? [];
   if (exams.length === 0) {
-    return null;
+    return <FirstExamCard />;
   }
   return (
     <HeroCard isCompact>

@@ -14,7 +14,7 @@ export function FeeBalanceTile() {
       return { title: 'Fees', caption: isError ? 'Couldn’t load' : 'Checking…' };
     }
     if (summary.nextDueDate === null) {
-      return { title: 'No fees due', caption: 'Your fees', tone: 'success' };
+      return { title: 'None due', caption: 'Your fees', tone: 'success' };
     }
     const title = formatMoney(summary.balance);
     if (summary.toConfirmAmount === summary.balance) {
@@ -23,7 +23,7 @@ export function FeeBalanceTile() {
     if (summary.overdueCount > 0) {
       return { title, caption: `${formatMoney(summary.overdueAmount)} overdue`, tone: 'danger' };
     }
-    return { title, caption: `Next due ${formatDayKey(summary.nextDueDate)}`, tone: 'warning' };
+    return { title, caption: `Next: ${formatDayKey(summary.nextDueDate)}`, tone: 'warning' };
   }
 
   return (

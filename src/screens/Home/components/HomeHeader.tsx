@@ -1,10 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 import { Avatar, Header, Logo, Touchable } from '../../../components';
 import { useSession } from '../../../context/MemberContext';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { sizes } from '../../../theme';
 import { NotificationBell } from '../../Notifications/components/NotificationBell';
+
+/** On a narrower phone the greeting needs the avatar's width. The More tab opens the same screen. */
+const MIN_WIDTH_WITH_AVATAR = 390;
 
 function getGreeting(hour: number): string {
   if (hour < 12) {
@@ -16,6 +20,7 @@ function getGreeting(hour: number): string {
 export function HomeHeader() {
   const navigation = useNavigation();
   const { member, institute } = useSession();
+  const { width, fontScale } = useWindowDimensions();
   const hour = Number(useFormatters().formatPattern(useServerNow(), 'H'));
   return (
     <Header
@@ -25,12 +30,14 @@ export function HomeHeader() {
       actions={
         <>
           <NotificationBell />
-          <Touchable
-            aria-label="Your profile"
-            onPress={() => navigation.navigate('Tabs', { screen: 'More' })}
-          >
-            <Avatar name={member.name} tone="accent" size={sizes.touchTarget} />
-          </Touchable>
+          {width / fontScale >= MIN_WIDTH_WITH_AVATAR && (
+            <Touchable
+              aria-label="Your profile"
+              onPress={() => navigation.navigate('Tabs', { screen: 'More' })}
+            >
+              <Avatar name={member.name} tone="accent" size={sizes.touchTarget} />
+            </Touchable>
+          )}
         </>
       }
     />

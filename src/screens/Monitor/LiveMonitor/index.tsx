@@ -21,6 +21,7 @@ import {
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { ScreenProps } from '../../../navigation/types';
+import { matchesSearch } from '../../../utils/text';
 import { ReadmitSheet } from '../components/ReadmitSheet';
 import { ROW_FILTERS, sortByAttention, type MonitorRow, type RowFilterName } from '../monitorRows';
 import { MonitorCard } from './components/MonitorCard';
@@ -45,7 +46,7 @@ export function LiveMonitorScreen({ route }: ScreenProps<'LiveMonitor'>) {
   const countRows = (name: RowFilterName) => rows?.filter(ROW_FILTERS[name]).length ?? '–';
   const visibleRows = sortByAttention(rows ?? [])
     .filter(row => !filterName || ROW_FILTERS[filterName](row))
-    .filter(row => !search || row.name.toLowerCase().includes(search.trim().toLowerCase()));
+    .filter(row => !search || matchesSearch(row.name, search));
 
   function renderPlaceholder() {
     if (!rows) {

@@ -26,7 +26,7 @@ import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import type { ScreenProps } from '../../../navigation/types';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { useBatchChoices } from '../../Setup/hooks/useBatchChoices';
-import { useBatchNameFormatter } from '../hooks/useBatchNameFormatter';
+import { useBatchNameFormatter } from '../../Setup/hooks/useBatchNameFormatter';
 import { ROLE_NOUNS, ROLE_TONES } from '../roles';
 import { MoveStudentsSheet } from './MoveStudentsSheet';
 

@@ -5,7 +5,7 @@ import type { Schemas } from '../../../api/types';
 import { Badge, ListRow, RowGroup, TextButton } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { capitalizeFirst, joinDetails } from '../../../utils/text';
-import { useBatchNames } from '../../Exams/hooks/useBatchNames';
+import { useBatchNameFormatter } from '../../Setup/hooks/useBatchNameFormatter';
 import { STATUS_STYLES } from '../statusStyles';
 
 const PAGE_SIZE = 10;
@@ -13,9 +13,10 @@ const PAGE_SIZE = 10;
 function PlannedExamRow({ exam }: { exam: Schemas['PlannedExam'] }) {
   const navigation = useNavigation();
   const { label, icon, tone } = STATUS_STYLES[exam.status];
+  const formatBatchNames = useBatchNameFormatter();
   const lines = [
     useFormatters().formatWindow(exam.opensAt, exam.closesAt),
-    joinDetails(label, exam.kind === 'practice' && 'Practice', useBatchNames(exam.batchIds)),
+    joinDetails(label, exam.kind === 'practice' && 'Practice', formatBatchNames(exam.batchIds)),
   ];
   return (
     <ListRow

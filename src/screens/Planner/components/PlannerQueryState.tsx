@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { getErrorMessage } from '../../../api/errorMessages';
-import { Notice, Skeleton, StaleDataNotice } from '../../../components';
+import { LoadErrorNotice, Skeleton, StaleDataNotice } from '../../../components';
 
 /** A query's loading or error state, compact enough to fit below the calendar. */
 export function PlannerQueryState({ query }: { query: UseQueryResult }) {
@@ -8,11 +7,7 @@ export function PlannerQueryState({ query }: { query: UseQueryResult }) {
     return query.error && <StaleDataNotice onRetry={query.refetch} />;
   }
   return query.error ? (
-    <Notice
-      title="Couldn’t load the tests."
-      message={getErrorMessage(query.error)}
-      action={{ label: 'Retry', onPress: query.refetch }}
-    />
+    <LoadErrorNotice title="Couldn’t load the tests." error={query.error} onRetry={query.refetch} />
   ) : (
     <Skeleton shape="rows" itemCount={2} />
   );

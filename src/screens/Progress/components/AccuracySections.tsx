@@ -10,10 +10,11 @@ import {
   RowGroup,
   SectionHeader,
 } from '../../../components';
-import { getSeriesColor } from '../../../theme';
+import { useSubjectColor } from '../../../hooks/useSubjectColor';
 import { formatPercent, joinDetails } from '../../../utils/text';
 
 export function AccuracySections({ subjects, weakestTopics }: Schemas['AccuracyBreakdown']) {
+  const getSubjectColor = useSubjectColor();
   if (subjects.length === 0) {
     return (
       <Notice
@@ -30,11 +31,11 @@ export function AccuracySections({ subjects, weakestTopics }: Schemas['AccuracyB
         </AppText>
         <BarChart
           maxValue={1}
-          bars={subjects.map(({ subjectName, accuracy }, index) => ({
+          bars={subjects.map(({ subjectName, accuracy }) => ({
             label: subjectName,
             value: accuracy,
             valueText: formatPercent(accuracy),
-            color: getSeriesColor(index),
+            color: getSubjectColor(subjectName),
           }))}
         />
       </Card>

@@ -2,12 +2,11 @@ import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useReports } from '../../../api/reports';
 import {
-  ErrorState,
   Header,
+  QueryPlaceholder,
   Screen,
   ScrollBody,
   SegmentedControl,
-  Skeleton,
 } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
 import { ReportView } from './components/ReportView';
@@ -23,7 +22,7 @@ export function ReportViewerScreen() {
     return (
       <Screen header={<Header title="Reports" />}>
         <ScrollBody>
-          {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
+          <QueryPlaceholder error={error} onRetry={refetch} />
         </ScrollBody>
       </Screen>
     );

@@ -4,21 +4,20 @@ import { useState, type ReactElement } from 'react';
 import type { QueryState } from '../../../api/combineQueries';
 import {
   EmptyState,
-  ErrorState,
   Header,
   IconButton,
   List,
   ListRow,
+  MIN_SEARCHABLE_COUNT,
   NoMatchesState,
+  QueryPlaceholder,
   RowGroup,
   Screen,
   SearchField,
-  Skeleton,
   StaleDataNotice,
   type ListRowProps,
 } from '../../../components';
-
-const MIN_SEARCHABLE_COUNT = 12;
+import { matchesSearch } from '../../../utils/text';
 
 interface Props<Item> {
   title: string;
@@ -50,7 +49,7 @@ export function RecordListScreen<Item extends { id: string; name: string }>({
 
   function renderPlaceholder() {
     if (!data) {
-      return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton shape="rows" />;
+      return <QueryPlaceholder error={error} onRetry={refetch} skeleton="rows" />;
     }
     const action = { label: `Add a ${noun}`, onPress: createRecord };
     return search ? (
@@ -80,9 +79,7 @@ export function RecordListScreen<Item extends { id: string; name: string }>({
       }
     >
       <List
-        items={records.filter(({ name }) =>
-          name.toLowerCase().includes(search.trim().toLowerCase()),
-        )}
+        items={records.filter(({ name }) => matchesSearch(name, search))}
         getKey={record => record.id}
         header={Boolean(data && error) && <StaleDataNotice onRetry={refetch} />}
         renderItem={record => (

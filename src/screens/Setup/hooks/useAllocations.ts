@@ -3,7 +3,7 @@ import { useBatches, useClassrooms } from '../../../api/institute';
 import { useStaff } from '../../../api/members';
 import type { Schemas } from '../../../api/types';
 
-export type Allocation = Schemas['ClassroomResponse'] & {
+type Allocation = Schemas['ClassroomResponse'] & {
   /** Empty when the classroom has no active teacher. */
   teacherNames: string;
   batchNames: string;

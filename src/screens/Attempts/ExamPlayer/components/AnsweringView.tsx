@@ -2,7 +2,6 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import { useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useImagePrefetch } from '../../../../api/images';
 import {
   AnswerInput,
@@ -14,6 +13,7 @@ import {
   ScrollBody,
   TextButton,
 } from '../../../../components';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import type { Paper } from '../../../../modules/answerQueue/progress';
 import { useLeavePrompt } from '../hooks/useLeavePrompt';
 import { useOfflineReports } from '../hooks/useOfflineReports';
@@ -44,11 +44,11 @@ export function AnsweringView({ session, state }: PlayerViewProps) {
   const question = questions[questionIndex]!;
   const { values = [], markedForReview = false } = answers[question.id] ?? {};
   const isLastQuestion = questionIndex === questions.length - 1;
+  useAnnouncement(`Question ${questionIndex + 1} of ${questions.length}`);
 
   function openQuestion(index: number) {
     setIsPaletteOpen(false);
     session.openQuestion(index);
-    AccessibilityInfo.announceForAccessibility(`Question ${index + 1} of ${questions.length}`);
   }
 
   return (

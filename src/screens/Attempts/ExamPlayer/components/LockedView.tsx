@@ -1,12 +1,15 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect } from 'react';
 import { EmptyState, Header, Notice, Screen, ScrollBody } from '../../../../components';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { MAX_BACKGROUND_COUNT } from '../../../../modules/answerQueue/proctorEvents';
 import type { PlayerViewProps } from '../types';
 
 const POLL_INTERVAL_MS = 5000;
 
 export function LockedView({ session, state }: PlayerViewProps) {
+  useAnnouncement('Your test is locked');
+
   // Polling finds a readmit whose `attempt:readmitted` event was lost.
   useEffect(() => {
     const timer = setInterval(() => session.synchronizeState(), POLL_INTERVAL_MS);

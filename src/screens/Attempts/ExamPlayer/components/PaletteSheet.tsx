@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
-import { AppText, Button, Row, Sheet, Touchable } from '../../../../components';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { AppText, Button, Row, Sheet, Touchable, useSheetScrollView } from '../../../../components';
 import { colors, radii, spacing, type ColorName } from '../../../../theme';
 import { countStatuses, listQuestionStatuses, type QuestionStatus } from '../questionStatus';
 import type { PlayerViewProps } from '../types';
 import { OfflineNotice } from './SaveStatus';
+
+/** The rows that stay visible above the current question when the palette opens. */
+const PRECEDING_ROW_COUNT = 3;
 
 const STATUSES: Record<QuestionStatus, { label: string; textColor: ColorName }> = {
   answered: { label: 'Answered', textColor: 'onDark' },
@@ -30,6 +33,43 @@ function Legend({ statuses }: { statuses: QuestionStatus[] }) {
   );
 }
 
+interface GridProps {
+  statuses: QuestionStatus[];
+  currentIndex: number;
+  onSelect(questionIndex: number): void;
+}
+
+function QuestionGrid({ statuses, currentIndex, onSelect }: GridProps) {
+  const scrollView = useSheetScrollView();
+
+  function scrollToCell({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const y = Math.max(layout.y - PRECEDING_ROW_COUNT * layout.height, 0);
+    scrollView.current?.scrollTo({ y, animated: false });
+  }
+
+  return (
+    <Row canWrap gap="none" style={styles.grid}>
+      {statuses.map((status, index) => (
+        <Touchable
+          key={index}
+          aria-label={`Question ${index + 1}: ${STATUSES[status].label}`}
+          aria-selected={index === currentIndex}
+          onLayout={index === currentIndex ? scrollToCell : undefined}
+          onPress={() => onSelect(index)}
+          style={[styles.cell, index === currentIndex && styles.currentCell]}
+        >
+          <View style={[styles.tile, statusStyles[status]]}>
+            <AppText variant="strong" color={STATUSES[status].textColor}>
+              {index + 1}
+            </AppText>
+            {status === 'answeredReview' && <View style={styles.dot} />}
+          </View>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
 interface Props extends PlayerViewProps {
   onSelect(questionIndex: number): void;
   onSubmit(): void;
@@ -50,23 +90,11 @@ export function PaletteSheet({ session, state, onSelect, onSubmit, onClose }: Pr
       }
     >
       <OfflineNotice state={state} />
-      <Row canWrap gap="none" style={styles.grid}>
-        {statuses.map((status, index) => (
-          <Touchable
-            key={index}
-            aria-label={`Question ${index + 1}: ${STATUSES[status].label}`}
-            onPress={() => onSelect(index)}
-            style={[styles.cell, index === state.progress.questionIndex && styles.currentCell]}
-          >
-            <View style={[styles.tile, statusStyles[status]]}>
-              <AppText variant="strong" color={STATUSES[status].textColor}>
-                {index + 1}
-              </AppText>
-              {status === 'answeredReview' && <View style={styles.dot} />}
-            </View>
-          </Touchable>
-        ))}
-      </Row>
+      <QuestionGrid
+        statuses={statuses}
+        currentIndex={state.progress.questionIndex}
+        onSelect={onSelect}
+      />
     </Sheet>
   );
 }

@@ -1,10 +1,15 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { AppText, Column, HeaderBar, IconButton, ProgressBar, Row } from '../../../../components';
 import { countStatuses, listQuestionStatuses } from '../questionStatus';
 import type { PlayerViewProps } from '../types';
 import { Countdown } from './Countdown';
 import { Proctor } from './Proctor';
 import { SaveStatus } from './SaveStatus';
+
+/** Below this width the title wraps, so the save status moves beside the progress bar. */
+const MIN_TITLE_WIDTH = 160;
 
 export function PlayerHeader({
   session,
@@ -14,14 +19,21 @@ export function PlayerHeader({
   const { progress } = state;
   const statuses = listQuestionStatuses(session.paper, progress);
   const answeredCount = countStatuses(statuses, 'answered', 'answeredReview');
+  const [titleWidth, setTitleWidth] = useState(Infinity);
+  const isNarrow = titleWidth < MIN_TITLE_WIDTH * useWindowDimensions().fontScale;
+  const saveStatus = <SaveStatus state={state} />;
   return (
     <HeaderBar isDark>
       <Row>
-        <Column gap="xxs" isFlexible>
+        <Column
+          gap="xxs"
+          isFlexible
+          onLayout={event => setTitleWidth(event.nativeEvent.layout.width)}
+        >
           <AppText variant="heading" color="onDark" role="heading">
             Question {progress.questionIndex + 1} of {statuses.length}
           </AppText>
-          <SaveStatus state={state} />
+          {!isNarrow && saveStatus}
         </Column>
         <Countdown deadline={progress.deadline} />
         {session.paper.exam.proctored && <Proctor session={session} />}
@@ -33,7 +45,16 @@ export function PlayerHeader({
           onPress={onOpenPalette}
         />
       </Row>
-      <ProgressBar ratio={answeredCount / statuses.length} label="Questions answered" isOnDark />
+      <Row>
+        {isNarrow && <Column isFlexible>{saveStatus}</Column>}
+        <Column isFlexible>
+          <ProgressBar
+            ratio={answeredCount / statuses.length}
+            label="Questions answered"
+            isOnDark
+          />
+        </Column>
+      </Row>
     </HeaderBar>
   );
 }

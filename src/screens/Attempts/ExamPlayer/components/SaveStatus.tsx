@@ -3,6 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { AppText, Icon, Notice, Row } from '../../../../components';
 import { useConnectionStatus } from '../../../../context/ConnectionContext';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import type { AttemptState } from '../../../../modules/answerQueue/AttemptSession';
 import { listAnswers } from '../../../../modules/answerQueue/progress';
 import { formatCount, joinDetails } from '../../../../utils/text';
@@ -15,6 +16,7 @@ function useDeliveryStatus({ progress, sendError }: AttemptState) {
 /** One line in the player's header. */
 export function SaveStatus({ state }: { state: AttemptState }) {
   const { isOffline, pendingCount } = useDeliveryStatus(state);
+  useAnnouncement(isOffline ? 'You’re offline. You can keep answering.' : undefined);
   const onlineStatus =
     pendingCount > 0
       ? { icon: CloudUpload, text: 'Saving…' }
@@ -28,7 +30,7 @@ export function SaveStatus({ state }: { state: AttemptState }) {
   return (
     <Row gap="xs">
       <Icon icon={icon} color="onDarkSecondary" size={14} />
-      <AppText variant="caption" color="onDarkSecondary" isFlexible>
+      <AppText variant="caption" color="onDarkSecondary" numberOfLines={1} isFlexible>
         {text}
       </AppText>
     </Row>

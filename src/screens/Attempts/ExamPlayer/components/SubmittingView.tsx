@@ -2,6 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { ActivityIndicator } from 'react-native';
 import { EmptyState, Header, Screen, ScrollBody } from '../../../../components';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { listAnswers } from '../../../../modules/answerQueue/progress';
 import { colors } from '../../../../theme';
 import { formatCount } from '../../../../utils/text';
@@ -9,6 +10,8 @@ import type { PlayerViewProps } from '../types';
 
 /** Shown from the submit, or from zero on the clock, until the server has graded the attempt. */
 export function SubmittingView({ session, state }: PlayerViewProps) {
+  const subtitle = state.progress.isSubmitRequested ? 'Finished' : 'Time’s up';
+  useAnnouncement(`${subtitle}. Submitting your test.`);
   const pendingCount = listAnswers(state.progress, 'pending').length;
   const waitingMessage =
     pendingCount > 0
@@ -16,15 +19,7 @@ export function SubmittingView({ session, state }: PlayerViewProps) {
       : 'All your answers are saved. Your result will appear when you reconnect.';
 
   return (
-    <Screen
-      header={
-        <Header
-          title={session.paper.exam.title}
-          subtitle={state.progress.isSubmitRequested ? 'Finished' : 'Time’s up'}
-          isDark
-        />
-      }
-    >
+    <Screen header={<Header title={session.paper.exam.title} subtitle={subtitle} isDark />}>
       <ScrollBody>
         {state.sendError === undefined ? (
           <>

@@ -3,7 +3,7 @@ import type { Schemas } from '../../../../api/types';
 import { Card, Notice, StatRow } from '../../../../components';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useServerNow } from '../../../../hooks/useServerNow';
-import { formatCount, formatSignedMarks } from '../../../../utils/text';
+import { formatCount, formatSignedMarks, selectPlural } from '../../../../utils/text';
 
 export function ExamStats({ exam }: { exam: Schemas['AssignedExam'] }) {
   const { formatTime } = useFormatters();
@@ -26,8 +26,8 @@ export function ExamStats({ exam }: { exam: Schemas['AssignedExam'] }) {
       <Card>
         <StatRow
           stats={[
-            { label: 'Questions', value: exam.questionCount },
-            { label: 'Minutes', value: availableMinutes },
+            { label: selectPlural(exam.questionCount, 'Question'), value: exam.questionCount },
+            { label: selectPlural(availableMinutes, 'Minute'), value: availableMinutes },
             marking,
           ]}
         />

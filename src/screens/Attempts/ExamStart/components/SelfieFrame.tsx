@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Ellipse } from 'react-native-svg';
 import { Badge, Gradient, type BadgeProps } from '../../../../components';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { colors, radii, spacing } from '../../../../theme';
 
 function describeFaceCount(faceCount: number | undefined): BadgeProps {
@@ -23,6 +24,8 @@ export function SelfieFrame({
   faceCount,
   children,
 }: PropsWithChildren<{ faceCount: number | undefined }>) {
+  const badge = describeFaceCount(faceCount);
+  useAnnouncement(badge.label);
   return (
     <View style={styles.frame}>
       <Gradient />
@@ -40,9 +43,7 @@ export function SelfieFrame({
           />
         </Svg>
       </View>
-      <View aria-live="polite">
-        <Badge icon={ScanFace} {...describeFaceCount(faceCount)} />
-      </View>
+      <Badge icon={ScanFace} {...badge} />
     </View>
   );
 }

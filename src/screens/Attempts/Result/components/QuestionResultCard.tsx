@@ -1,4 +1,6 @@
+import { StyleSheet } from 'react-native';
 import { AppText, Badge, Button, Card, RichText, Row, TextButton } from '../../../../components';
+import { spacing } from '../../../../theme';
 import { formatClock, joinDetails } from '../../../../utils/text';
 import { getOutcomeBadge, type NumberedQuestion } from '../outcomes';
 
@@ -12,7 +14,7 @@ interface Props {
 export function QuestionResultCard({ question, onOpenSolution, onRaiseDoubt }: Props) {
   const { timeSpentMs, meanTimeMs } = question;
   return (
-    <Card gap="sm">
+    <Card gap="sm" style={!onRaiseDoubt && styles.textButtonCard}>
       <Row canWrap justify="space-between">
         <Row>
           <AppText variant="strong">Q{question.number}</AppText>
@@ -41,3 +43,6 @@ export function QuestionResultCard({ question, onOpenSolution, onRaiseDoubt }: P
     </Card>
   );
 }
+
+// A TextButton's touch target supplies the rest of the padding.
+const styles = StyleSheet.create({ textButtonCard: { paddingBottom: spacing.xs } });

@@ -2,18 +2,16 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { Schemas } from '../../../../api/types';
 import {
   AppText,
+  BarChart,
   Card,
-  Column,
   HeroCard,
   Notice,
-  ProgressBar,
-  Row,
   ScoreRing,
   StatRow,
 } from '../../../../components';
 import { useSession } from '../../../../context/MemberContext';
 import { useFormatters } from '../../../../hooks/useFormatters';
-import { getSeriesColor } from '../../../../theme';
+import { useSubjectColor } from '../../../../hooks/useSubjectColor';
 import { formatClock, formatCount, formatMarks, formatPercent } from '../../../../utils/text';
 
 interface Props {
@@ -56,22 +54,21 @@ function ScoreHero({ result }: Props) {
 }
 
 function SubjectBars({ result }: Props) {
+  const getSubjectColor = useSubjectColor();
   return (
     <Card>
       <AppText variant="heading" role="heading">
         By subject
       </AppText>
-      {result.subjects.map(({ subjectId, name, score, maxScore }, index) => (
-        <Column key={subjectId} gap="xs">
-          <Row>
-            <AppText isFlexible>{name}</AppText>
-            <AppText variant="strong">
-              {formatMarks(score)} / {maxScore}
-            </AppText>
-          </Row>
-          <ProgressBar ratio={score / maxScore} label={name} color={getSeriesColor(index)} />
-        </Column>
-      ))}
+      <BarChart
+        maxValue={1}
+        bars={result.subjects.map(({ name, score, maxScore }) => ({
+          label: name,
+          value: score / maxScore,
+          valueText: `${formatMarks(score)} / ${maxScore}`,
+          color: getSubjectColor(name),
+        }))}
+      />
       {result.negativeMarks > 0 && (
         <AppText variant="caption" color="textSecondary">
           {formatCount(result.negativeMarks, 'mark')} lost to negative marking

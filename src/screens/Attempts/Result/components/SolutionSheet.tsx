@@ -1,54 +1,16 @@
 import {
+  AnswerKey,
   AppText,
   Badge,
   Button,
   Card,
-  Column,
-  OptionRow,
   QuestionCard,
   RichText,
   Row,
   Sheet,
-  StatRow,
 } from '../../../../components';
 import { useSession } from '../../../../context/MemberContext';
-import { joinDetails } from '../../../../utils/text';
 import { getOutcomeBadge, type NumberedQuestion } from '../outcomes';
-
-function MarkedAnswer({ question }: { question: NumberedQuestion }) {
-  const answerLabel = useSession().member.role === 'student' ? 'Your answer' : 'Student’s answer';
-  if (question.type === 'numeric') {
-    return (
-      <Card>
-        <StatRow
-          stats={[
-            { label: answerLabel, value: question.values[0] ?? '–' },
-            { label: 'Correct answer', value: question.correct.join(' or ') },
-          ]}
-        />
-      </Card>
-    );
-  }
-  return (
-    <Column gap="sm">
-      {question.options.map((option, index) => {
-        const isCorrect = question.correct.includes(option.id);
-        const isPicked = question.values.includes(option.id);
-        const incorrectAppearance = isPicked ? 'wrong' : 'plain';
-        return (
-          <OptionRow
-            key={option.id}
-            option={option}
-            index={index}
-            isMultiple={question.type === 'multi'}
-            appearance={isCorrect ? 'correct' : incorrectAppearance}
-            note={joinDetails(isPicked && answerLabel, isCorrect && 'Correct answer')}
-          />
-        );
-      })}
-    </Column>
-  );
-}
 
 interface Props {
   question: NumberedQuestion;
@@ -58,6 +20,7 @@ interface Props {
 }
 
 export function SolutionSheet({ question, onRaiseDoubt, onClose }: Props) {
+  const answerLabel = useSession().member.role === 'student' ? 'Your answer' : 'Student’s answer';
   return (
     <Sheet
       title={`Question ${question.number}`}
@@ -72,7 +35,7 @@ export function SolutionSheet({ question, onRaiseDoubt, onClose }: Props) {
         <Badge {...getOutcomeBadge(question)} />
       </Row>
       <QuestionCard question={question} />
-      <MarkedAnswer question={question} />
+      <AnswerKey question={question} answer={{ label: answerLabel, values: question.values }} />
       {question.explanation !== '' && (
         <Card gap="xs">
           <AppText variant="strong" role="heading">

@@ -39,6 +39,7 @@ export function CodeForm({ contact, onVerified, onChangeContact }: Props) {
         name="code"
         label="6-digit code"
         isLabelHidden
+        placeholder="––––––"
         autoFocus
         inputMode="numeric"
         autoComplete="sms-otp"

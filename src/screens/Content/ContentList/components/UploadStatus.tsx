@@ -3,12 +3,11 @@ import Upload from 'lucide-react-native/icons/upload';
 import { useRestartUpload } from '../../../../api/content';
 import { getCodeMessage } from '../../../../api/errorMessages';
 import type { Schemas } from '../../../../api/types';
-import { AppText, Button, Column, Notice, ProgressBar, Row } from '../../../../components';
+import { Button, Notice, Row, UploadProgress } from '../../../../components';
 import { useContentServices } from '../../../../context/ContentContext';
 import { useAction } from '../../../../hooks/useAction';
 import type { Transfer } from '../../../../modules/transfers/TransferQueue';
 import { formatSizeProgress } from '../../../../utils/fileSizes';
-import { formatPercent } from '../../../../utils/text';
 import { describeUpload, getTransferRatio } from '../../contentText';
 import { useContentDeletion } from '../../hooks/useContentDeletion';
 import { useContentFilePicker, type FileKind } from '../../hooks/useContentFilePicker';
@@ -23,26 +22,16 @@ function CancelButton({ content }: { content: Content }) {
   return <Button {...BUTTON_PROPS} label="Cancel" onPress={() => confirmDeletion(content)} />;
 }
 
-function UploadProgress({ content, upload }: { content: Content; upload: Transfer }) {
+function RunningUpload({ content, upload }: { content: Content; upload: Transfer }) {
   const { uploads } = useContentServices();
-  const ratio = getTransferRatio(upload);
   return (
     <>
-      <Column gap="sm">
-        <ProgressBar
-          label={`Upload of ${content.title}`}
-          ratio={ratio}
-          color={upload.status === 'active' ? 'accent' : 'inputBorder'}
-        />
-        <Row>
-          <AppText variant="caption" color="textSecondary" isFlexible>
-            {describeUpload(upload)}
-          </AppText>
-          <AppText variant="badge" isTabular>
-            {formatPercent(ratio)}
-          </AppText>
-        </Row>
-      </Column>
+      <UploadProgress
+        label={`Upload of ${content.title}`}
+        ratio={getTransferRatio(upload)}
+        statusText={describeUpload(upload)}
+        isActive={upload.status === 'active'}
+      />
       <Row>
         <CancelButton content={content} />
         {upload.status === 'paused' ? (
@@ -119,7 +108,7 @@ function StoppedUpload({ content, upload }: { content: Content; upload?: Transfe
 export function UploadStatus({ content }: { content: Content }) {
   const upload = useRecord(useContentServices().uploads.records, content.id);
   return upload && upload.status !== 'failed' ? (
-    <UploadProgress content={content} upload={upload} />
+    <RunningUpload content={content} upload={upload} />
   ) : (
     <StoppedUpload content={content} upload={upload} />
   );

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { AppText, Row } from '../../../../components';
 import { colors, radii, sizes } from '../../../../theme';
+import { clampNumber } from '../../../../utils/numbers';
 import { formatClock } from '../../../../utils/text';
 
 export const SKIP_SECONDS = 10;
@@ -20,7 +21,7 @@ export function SeekBar({ positionSeconds, durationSeconds, onSeek }: Props) {
 
   function getTouchedSeconds({ nativeEvent }: GestureResponderEvent): number {
     const ratio = (nativeEvent.pageX - track.current.pageX) / track.current.width;
-    return Math.min(Math.max(ratio, 0), 1) * durationSeconds;
+    return clampNumber(ratio, 0, 1) * durationSeconds;
   }
 
   return (

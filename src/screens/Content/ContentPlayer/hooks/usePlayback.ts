@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import type { Schemas } from '../../../../api/types';
 import type { MediaPlayerHandle, MediaPlayerProps } from '../../../../platform/mediaPlayer';
+import { clampNumber } from '../../../../utils/numbers';
 
 const END_TOLERANCE_SECONDS = 1;
 
@@ -31,7 +32,7 @@ export function usePlayback(
   );
 
   function seekTo(targetSeconds: number) {
-    const clampedSeconds = Math.min(Math.max(targetSeconds, 0), durationSeconds || Infinity);
+    const clampedSeconds = clampNumber(targetSeconds, 0, durationSeconds || Infinity);
     setPositionSeconds(clampedSeconds);
     player.current?.seekTo(clampedSeconds);
   }

@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { AppText, Column, HeroCard, ProgressBar } from '../../../../components';
+import { HeroCard, HeroHeading, ProgressBar } from '../../../../components';
 import { usePlatform } from '../../../../context/AppContext';
 import type { Transfer } from '../../../../modules/transfers/TransferQueue';
 import { formatFileSize } from '../../../../utils/fileSizes';
@@ -17,17 +17,13 @@ export function StorageCard({ downloads }: { downloads: Transfer[] }) {
   });
   return (
     <HeroCard>
-      <Column gap="xs">
-        <AppText variant="title" color="onDark">
-          {formatFileSize(usedBytes)} used
-        </AppText>
-        <AppText color="onDarkSecondary">
-          {joinDetails(
-            formatCount(downloads.length, 'download'),
-            freeBytes !== undefined && `${formatFileSize(freeBytes)} free on this phone`,
-          )}
-        </AppText>
-      </Column>
+      <HeroHeading
+        title={`${formatFileSize(usedBytes)} used`}
+        message={joinDetails(
+          formatCount(downloads.length, 'download'),
+          freeBytes !== undefined && `${formatFileSize(freeBytes)} free on this phone`,
+        )}
+      />
       <ProgressBar
         label="Storage used"
         ratio={usedBytes / (usedBytes + (freeBytes ?? Infinity))}

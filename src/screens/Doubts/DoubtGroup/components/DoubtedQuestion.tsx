@@ -1,15 +1,6 @@
 import { useState } from 'react';
 import type { Schemas } from '../../../../api/types';
-import {
-  Card,
-  ChipBar,
-  Column,
-  Notice,
-  OptionRow,
-  QuestionCard,
-  StatRow,
-} from '../../../../components';
-import { formatValues } from '../../../Analysis/analysisText';
+import { AnswerKey, ChipBar, Notice, QuestionCard } from '../../../../components';
 import { RegradeSection } from '../../../Analysis/components/RegradeSection';
 
 type Copy = Schemas['DoubtedQuestion'];
@@ -19,32 +10,6 @@ function hasDifferentWordings(copies: Copy[]): boolean {
     JSON.stringify([question.text, question.imageUrl, question.options]),
   );
   return new Set(wordings).size > 1;
-}
-
-function AnswerKey({ question }: { question: Schemas['StaffQuestion'] }) {
-  if (question.type === 'numeric') {
-    return (
-      <Card padding="md">
-        <StatRow stats={[{ label: 'Key', value: formatValues(question, question.correct) }]} />
-      </Card>
-    );
-  }
-  return (
-    <Column gap="sm">
-      {question.options.map((option, index) => {
-        const isKey = question.correct.includes(option.id);
-        return (
-          <OptionRow
-            key={option.id}
-            {...{ option, index }}
-            isMultiple={question.type === 'multi'}
-            appearance={isKey ? 'correct' : 'plain'}
-            note={isKey ? 'Key' : undefined}
-          />
-        );
-      })}
-    </Column>
-  );
 }
 
 /** The question with its key. Each exam has its own copy, which is regraded separately. */

@@ -1,5 +1,4 @@
 import { useController } from 'react-hook-form';
-import { useBatches } from '../../../../api/institute';
 import type { Schemas } from '../../../../api/types';
 import {
   Card,
@@ -10,7 +9,7 @@ import {
   SegmentedControl,
   type Choice,
 } from '../../../../components';
-import { formatCount } from '../../../../utils/text';
+import { useBatchChoices } from '../../../Setup/hooks/useBatchChoices';
 import type { ExamFormControl } from '../examForm';
 
 const KIND_CHOICES: Choice<Schemas['ExamKind']>[] = [
@@ -30,7 +29,7 @@ export function DetailFields({
   control: ExamFormControl;
   hasAttempts: boolean;
 }) {
-  const { data: batches = [] } = useBatches();
+  const batchChoices = useBatchChoices();
   const { field: kind } = useController({ control, name: 'kind' });
   return (
     <Card gap="lg">
@@ -39,11 +38,7 @@ export function DetailFields({
         control={control}
         name="batchIds"
         label="Batches"
-        choices={batches.map(({ id, name, studentCount }) => ({
-          value: id,
-          label: name,
-          description: formatCount(studentCount, 'student'),
-        }))}
+        choices={batchChoices}
         emptyMessage="You have no batches yet. Management creates them and allocates teachers to their classrooms."
       />
       {!hasAttempts && (

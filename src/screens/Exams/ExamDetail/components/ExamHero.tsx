@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Schemas } from '../../../../api/types';
-import { AppText, Button, Column, ExamBadges, HeroCard, StatRow } from '../../../../components';
+import { Button, ExamBadges, HeroCard, HeroHeading, StatRow } from '../../../../components';
 import { useFormatters } from '../../../../hooks/useFormatters';
-import { capitalizeFirst } from '../../../../utils/text';
+import { capitalizeFirst, selectPlural } from '../../../../utils/text';
 
 export function ExamHero({ exam }: { exam: Schemas['ExamResponse'] }) {
   const navigation = useNavigation();
@@ -11,20 +11,19 @@ export function ExamHero({ exam }: { exam: Schemas['ExamResponse'] }) {
   return (
     <HeroCard>
       <ExamBadges exam={exam} isOnDark />
-      <Column gap="xs">
-        <AppText variant="title" color="onDark">
-          {exam.title}
-        </AppText>
-        <AppText color="onDarkSecondary">
-          {capitalizeFirst(formatWindow(exam.opensAt, exam.closesAt))}
-        </AppText>
-      </Column>
+      <HeroHeading
+        title={exam.title}
+        message={capitalizeFirst(formatWindow(exam.opensAt, exam.closesAt))}
+      />
       <StatRow
         isOnDark
         stats={[
-          { label: 'Questions', value: exam.questionIds.length },
-          { label: 'Minutes', value: exam.durationMin },
-          { label: 'Attempts each', value: exam.maxAttempts },
+          {
+            label: selectPlural(exam.questionIds.length, 'Question'),
+            value: exam.questionIds.length,
+          },
+          { label: selectPlural(exam.durationMin, 'Minute'), value: exam.durationMin },
+          { label: `${selectPlural(exam.maxAttempts, 'Attempt')} each`, value: exam.maxAttempts },
         ]}
       />
       {(isOpen || exam.hasAttempts) && (

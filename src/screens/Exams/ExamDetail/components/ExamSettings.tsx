@@ -4,10 +4,10 @@ import Users from 'lucide-react-native/icons/users';
 import type { Schemas } from '../../../../api/types';
 import { ListRow, RowGroup } from '../../../../components';
 import { formatSignedMarks, joinDetails } from '../../../../utils/text';
-import { useBatchNames } from '../../hooks/useBatchNames';
+import { useBatchNameFormatter } from '../../../Setup/hooks/useBatchNameFormatter';
 
 export function ExamSettings({ exam }: { exam: Schemas['ExamResponse'] }) {
-  const batchNames = useBatchNames(exam.batchIds);
+  const formatBatchNames = useBatchNameFormatter();
   const shuffling = joinDetails(
     exam.shuffleQuestions && 'Questions shuffled',
     exam.shuffleOptions && 'Options shuffled',
@@ -19,7 +19,7 @@ export function ExamSettings({ exam }: { exam: Schemas['ExamResponse'] }) {
   );
   return (
     <RowGroup>
-      <ListRow icon={Users} title="Batches" subtitle={batchNames} />
+      <ListRow icon={Users} title="Batches" subtitle={formatBatchNames(exam.batchIds)} />
       <ListRow icon={Shuffle} title="Order" subtitle={shuffling || 'The same for everyone'} />
       <ListRow icon={Scale} title="Marking" subtitle={marking || 'Each question’s own marks'} />
     </RowGroup>

@@ -3,16 +3,16 @@ import type { Schemas } from '../../../../api/types';
 import { Button } from '../../../../components';
 import { useAction } from '../../../../hooks/useAction';
 import { useFormatters } from '../../../../hooks/useFormatters';
-import { useBatchNames } from '../../hooks/useBatchNames';
+import { useBatchNameFormatter } from '../../../Setup/hooks/useBatchNameFormatter';
 
 export function PublishButton({ exam }: { exam: Schemas['ExamResponse'] }) {
   const publish = useExamTransition('publish');
   const runAction = useAction();
-  const batchNames = useBatchNames(exam.batchIds);
+  const formatBatchNames = useBatchNameFormatter();
   const { formatWindow } = useFormatters();
 
   function publishExam() {
-    const message = `Students in ${batchNames} can take it ${formatWindow(exam.opensAt, exam.closesAt)}.`;
+    const message = `Students in ${formatBatchNames(exam.batchIds)} can take it ${formatWindow(exam.opensAt, exam.closesAt)}.`;
     runAction(() => publish.mutateAsync(exam.id), {
       confirmation: { title: 'Publish this test?', message, confirmLabel: 'Publish' },
       successMessage: 'Test published',

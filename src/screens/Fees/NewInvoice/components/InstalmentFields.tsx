@@ -8,10 +8,10 @@ import {
   AppText,
   Button,
   Card,
+  CardHeader,
   FormDateField,
   FormTextField,
   Row,
-  SectionHeader,
 } from '../../../../components';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { amountSchema } from '../../invoiceFields';
@@ -42,7 +42,7 @@ export function InstalmentFields({ control }: { control: InvoiceFormControl }) {
       {fields.map((field, index) => (
         <Card key={field.id}>
           {hasSeveral && (
-            <SectionHeader
+            <CardHeader
               title={`Instalment ${index + 1}`}
               action={{ label: 'Remove', onPress: () => remove(index) }}
             />

@@ -14,7 +14,7 @@ import {
   Touchable,
 } from '../../../../components';
 import type { ScreenProps } from '../../../../navigation/types';
-import { joinDetails } from '../../../../utils/text';
+import { joinDetails, selectPlural } from '../../../../utils/text';
 import { FeeHero } from '../../../Fees/components/FeeHero';
 import type { Overview } from '../hooks/useOverview';
 import { AttentionSection } from './AttentionSection';
@@ -26,10 +26,18 @@ export function Dashboard({ overview }: { overview: Overview }) {
   const { counts, fees, batches, allocations } = overview;
   const openClassrooms = () => navigation.push('Classrooms');
   const stats = [
-    { label: 'Students', count: counts.studentCount, onPress: () => navigation.push('People') },
-    { label: 'Batches', count: batches.length, onPress: () => navigation.push('Batches') },
     {
-      label: 'Teachers',
+      label: selectPlural(counts.studentCount, 'Student'),
+      count: counts.studentCount,
+      onPress: () => navigation.push('People'),
+    },
+    {
+      label: selectPlural(batches.length, 'Batch', 'Batches'),
+      count: batches.length,
+      onPress: () => navigation.push('Batches'),
+    },
+    {
+      label: selectPlural(counts.teacherCount, 'Teacher'),
       count: counts.teacherCount,
       onPress: () => navigation.push('People', { role: 'teacher' }),
     },

@@ -1,10 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import {
-  AppText,
   Badge,
   Button,
-  Column,
   HeroCard,
+  HeroHeading,
   ListRow,
   ProgressBar,
   RowGroup,
@@ -19,12 +18,10 @@ export function SetupChecklist({ overview }: { overview: Overview }) {
   return (
     <>
       <HeroCard>
-        <Column gap="xs">
-          <AppText variant="title" color="onDark">
-            Set up your institute
-          </AppText>
-          <AppText color="onDarkSecondary">{`${doneCount} of ${steps.length} steps done`}</AppText>
-        </Column>
+        <HeroHeading
+          title="Set up your institute"
+          message={`${doneCount} of ${steps.length} steps done`}
+        />
         <ProgressBar ratio={doneCount / steps.length} label="Set-up progress" isOnDark />
         {nextStep && (
           <Button

@@ -10,7 +10,7 @@ import type { ListRowProps } from '../../../../components';
 import { useSession } from '../../../../context/MemberContext';
 import type { Overview } from './useOverview';
 
-export interface SetupStep extends ListRowProps {
+interface SetupStep extends ListRowProps {
   isDone: boolean;
   onPress(): void;
 }

@@ -10,6 +10,7 @@ import type { Schemas } from '../../../../api/types';
 import {
   Button,
   Card,
+  CardHeader,
   ChipBar,
   EmptyState,
   ErrorState,
@@ -18,7 +19,6 @@ import {
   Notice,
   Row,
   Screen,
-  SectionHeader,
   SelectField,
   Skeleton,
 } from '../../../../components';
@@ -80,7 +80,7 @@ export function ImportReview({ file, onChooseFile, onImported }: Props) {
     return (
       <>
         <Card gap="sm">
-          <SectionHeader
+          <CardHeader
             title="Columns we read"
             action={{ label: 'Change', onPress: () => setIsEditingColumns(true) }}
           />

@@ -1,7 +1,7 @@
 import type { Schemas } from '../../../../api/types';
 import { AppText, Badge, ListRow, Notice, RowGroup } from '../../../../components';
 import { formatCount, joinDetails } from '../../../../utils/text';
-import { useBatchNameFormatter } from '../../hooks/useBatchNameFormatter';
+import { useBatchNameFormatter } from '../../../Setup/hooks/useBatchNameFormatter';
 
 interface Props {
   preview: Schemas['StudentImportResult'];

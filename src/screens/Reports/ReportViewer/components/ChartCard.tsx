@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { Schemas } from '../../../../api/types';
-import { BarChart, Card, SectionHeader } from '../../../../components';
+import { BarChart, Card, CardHeader } from '../../../../components';
 import { useValueFormatter } from '../useValueFormatter';
 
 const COLLAPSED_BAR_COUNT = 5;
@@ -15,7 +15,7 @@ export function ChartCard({ chart: { title, type, bars } }: { chart: Schemas['Re
   const visibleBars = isExpanded ? bars : bars.slice(0, COLLAPSED_BAR_COUNT);
   return (
     <Card>
-      <SectionHeader
+      <CardHeader
         title={title}
         action={bars.length > COLLAPSED_BAR_COUNT ? toggleAction : undefined}
       />
