@@ -63,7 +63,7 @@ test('acceptance 12: an invoice shows paid once the server confirms', async ({
   expect(await readSharedFile(page, 'Share: Receipt 2')).toContain('₹6,000.00');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
-  await expectText(page, 'No fees due');
+  await expectText(page, 'None due');
 });
 
 test('a transfer stays pending until management confirms it', async ({ institute, openPhone }) => {
