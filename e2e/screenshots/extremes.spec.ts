@@ -4,6 +4,7 @@ import { raiseDoubt, submitAttempt } from '../support/doubts';
 import { publishExam, submitExam } from '../support/exams';
 import { expect, test } from '../support/fixtures';
 import { createEmptyInstitute, generateEmail, type Institute } from '../support/institute';
+import { chooseStudentList } from '../support/management';
 import { openIdentityCheck, takeSelfie } from '../support/proctoring';
 import { captureScreen, waitUntilLoaded } from '../support/screenshots';
 
@@ -106,6 +107,17 @@ test('extremes-staff', async ({ institute, openPhone }) => {
   await captureScreen(teacherPage, 'extremes-monitor');
 });
 
+test('extremes-enrolment', async ({ institute, openPhone }) => {
+  const page = await openPhone(institute.manager, { screen: 'StudentImport' });
+  const rows = Array.from({ length: 5000 }, (_, index) => `छात्र ${index + 1},${generateEmail()}`);
+  await chooseStudentList(page, ['Name,Email', ...rows]);
+  await pressButton(page, 'Enrol 5,000 students');
+  await pressButton(page, 'Done');
+  await selectTab(page, 'People');
+  await expectText(page, '5,000 students');
+  await captureScreen(page, 'extremes-enrolment');
+});
+
 test('new-institute', async ({ openPhone }) => {
   const manager = await createEmptyInstitute();
   const createMember = async (role: string, name: string) =>
@@ -116,6 +128,7 @@ test('new-institute', async ({ openPhone }) => {
   await captureScreen(managerPage, 'new-institute-management');
   await pressButton(managerPage, 'Next: add subjects');
   await expectText(managerPage, 'Add a subject');
+  await captureScreen(managerPage, 'new-institute-subjects');
 
   const teacherPage = await openPhone(await createMember('teacher', 'Vikram Nair'));
   await expectText(teacherPage, 'Set your first test');

@@ -46,6 +46,11 @@ export function joinDetails(...parts: Array<string | false | null | undefined>):
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Keeps "130 KB", "42 min" or "9:00 pm" on one line. */
+export function preventUnitBreaks(text: string): string {
+  return text.replace(/(\d) (min|h|[ap]m|[KMG]B)\b/g, '$1\u00A0$2');
+}
+
 export function matchesSearch(text: string, search: string): boolean {
   return text.toLowerCase().includes(search.trim().toLowerCase());
 }

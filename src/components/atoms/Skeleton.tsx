@@ -1,5 +1,5 @@
 import { Animated, StyleSheet, View } from 'react-native';
-import { usePulse } from '../../hooks/usePulse';
+import { usePulsingOpacity } from '../../hooks/usePulsingOpacity';
 import { colors, radii, spacing } from '../../theme';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
@@ -39,7 +39,7 @@ export function Skeleton({
   itemCount?: number;
 }) {
   const Item = shape === 'rows' ? RowSkeleton : CardSkeleton;
-  const opacity = usePulse();
+  const opacity = usePulsingOpacity();
   return (
     <Animated.View
       accessible

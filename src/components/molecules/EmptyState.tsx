@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Search from 'lucide-react-native/icons/search';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { getErrorMessage } from '../../api/errorMessages';
 import { ConnectionError } from '../../services/errors';
 import { spacing } from '../../theme';
@@ -10,6 +10,9 @@ import { AppText } from '../atoms/AppText';
 import { Button, type Action } from '../atoms/Button';
 import { Illustration } from '../atoms/Illustration';
 import { Column } from '../atoms/Layout';
+
+/** On a shorter window, full padding would push the action under the tab bar. */
+const MIN_HEIGHT_WITH_FULL_PADDING = 700;
 
 export interface EmptyStateProps {
   icon: LucideIcon;
@@ -19,8 +22,9 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title = 'Nothing yet', message, action }: EmptyStateProps) {
+  const isShort = useWindowDimensions().height < MIN_HEIGHT_WITH_FULL_PADDING;
   return (
-    <Column gap="lg" align="center" style={styles.state}>
+    <Column gap="lg" align="center" style={[styles.state, isShort && styles.shortState]}>
       <Illustration icon={icon} />
       <Column gap="xs">
         <AppText variant="title" role="heading" align="center">
@@ -56,5 +60,6 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): unkn
 
 const styles = StyleSheet.create({
   state: { paddingHorizontal: spacing.xl, paddingVertical: spacing.xxl },
+  shortState: { paddingVertical: spacing.md },
   action: { minWidth: 160 },
 });

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { fonts, radii, spacing, tones } from '../../theme';
@@ -17,7 +18,13 @@ interface Props {
   action?: Action;
 }
 
-export function Notice({ title, message, tone = 'warning', icon = CircleAlert, action }: Props) {
+export function Notice({
+  title,
+  message,
+  tone = 'warning',
+  icon = tone === 'info' ? Info : CircleAlert,
+  action,
+}: Props) {
   const isError = tone === 'danger';
   useAnnouncement(isError ? joinDetails(title, message) : undefined);
   return (

@@ -25,10 +25,10 @@ function renderExamDetail() {
   return renderApp({ role: 'teacher', screen: 'ExamDetail', params: { examId: 'exam-1' } });
 }
 
-test('the running exam’s card opens its details', async () => {
+test('the running exam’s card opens its live monitor', async () => {
   await renderHome();
-  await pressButton('Open: Physics unit test');
-  expect(screen.getByText('Test details')).toBeOnTheScreen();
+  await pressButton('Monitor: Physics unit test');
+  expect(screen.getByText('LIVE')).toBeOnTheScreen();
 });
 
 test('selecting a marked day lists its exams', async () => {

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { AppText, Card, Column, Row, Touchable } from '../../../components';
 import { spacing } from '../../../theme';
+import { preventUnitBreaks } from '../../../utils/text';
 import { ContentThumbnail } from './ContentThumbnail';
 
 interface Props {
@@ -11,11 +12,6 @@ interface Props {
   details: string;
   isNew?: boolean;
   actions?: ReactNode;
-}
-
-/** Keeps "130 KB" or "42 min" on one line. */
-function preventUnitBreaks(text: string): string {
-  return text.replace(/(\d) (min|h|[KMG]B)\b/g, '$1\u00A0$2');
 }
 
 /** A list row that opens the content once it is ready. Children go below it. */

@@ -9,7 +9,6 @@ import {
   Column,
   IconButton,
   Row,
-  TextButton,
   UploadProgress,
 } from '../../../components';
 import { useAction } from '../../../hooks/useAction';
@@ -48,11 +47,14 @@ export function AttachmentField({ value, onChange }: Props) {
   }
   if (value) {
     return (
-      <Card gap="xs">
+      <Card>
         <AnswerMedia {...value} />
-        <Row>
-          <TextButton label="Remove attachment" color="danger" onPress={() => onChange(null)} />
-        </Row>
+        <Button
+          label="Remove attachment"
+          variant="dangerOutline"
+          isSmall
+          onPress={() => onChange(null)}
+        />
       </Card>
     );
   }

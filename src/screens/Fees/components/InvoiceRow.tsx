@@ -15,7 +15,7 @@ export function InvoiceRow({ invoice, showsStudent }: Props) {
   const { amountText, dueText, partPaidText } = useInvoiceText(invoice);
   return (
     <ListRow
-      leading={showsStudent && <Avatar name={invoice.memberName} />}
+      leading={showsStudent && <Avatar name={invoice.memberName} tone="info" />}
       title={showsStudent ? invoice.memberName : invoice.title}
       subtitle={showsStudent ? `${invoice.title}\n${dueText}` : joinDetails(dueText, partPaidText)}
       trailing={

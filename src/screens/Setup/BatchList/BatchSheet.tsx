@@ -103,10 +103,16 @@ export function BatchSheet({ batch, onClose }: Props) {
           control={control}
           name="termStartsOn"
           mode="date"
-          label="Starts"
+          label="First day"
           isFlexible
         />
-        <FormDateField control={control} name="termEndsOn" mode="date" label="Ends" isFlexible />
+        <FormDateField
+          control={control}
+          name="termEndsOn"
+          mode="date"
+          label="Last day"
+          isFlexible
+        />
       </Row>
       {hasDates && <TextButton label="Clear the dates" onPress={clearDates} />}
       {batch && <DeleteRecordButton collection="batches" record={batch} onDeleted={onClose} />}

@@ -31,7 +31,7 @@ export function PlayerHeader({
           onLayout={event => setTitleWidth(event.nativeEvent.layout.width)}
         >
           <AppText variant="heading" color="onDark" role="heading">
-            Question {progress.questionIndex + 1} of {statuses.length}
+            Question {progress.questionIndex + 1} of&nbsp;{statuses.length}
           </AppText>
           {!isNarrow && saveStatus}
         </Column>

@@ -5,7 +5,7 @@ import { useFeedback } from '../../../../context/FeedbackContext';
 import type { AttemptSession } from '../../../../modules/answerQueue/AttemptSession';
 import { FaceTracker } from '../../../../modules/proctoring/FaceTracker';
 import { colors, radii, sizes } from '../../../../theme';
-import { useIsDeviceCompromised } from '../../hooks/useDeviceCheck';
+import { useIsDeviceCompromised } from '../../hooks/useIsDeviceCompromised';
 import { useFaceChecks } from '../../hooks/useFaceChecks';
 import { useBackgroundReports } from '../hooks/useBackgroundReports';
 

@@ -20,7 +20,7 @@ import { usePlatform } from '../../../../context/AppContext';
 import { MAX_BACKGROUND_COUNT } from '../../../../modules/answerQueue/proctorEvents';
 import { CameraPrompt } from '../../components/CameraPrompt';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
-import { useIsDeviceCompromised } from '../../hooks/useDeviceCheck';
+import { useIsDeviceCompromised } from '../../hooks/useIsDeviceCompromised';
 import { useFaceChecks } from '../../hooks/useFaceChecks';
 import { useProctoredStart } from '../hooks/useProctoredStart';
 import { ExamStats } from './ExamStats';

@@ -45,7 +45,7 @@ export function FileField({ form, kind }: { form: ContentForm; kind: FileKind })
         style={[
           fieldStyles.box,
           styles.box,
-          !file && styles.emptyBox,
+          !file && !fieldState.invalid && styles.emptyBox,
           fieldState.invalid && fieldStyles.invalidBox,
         ]}
       >

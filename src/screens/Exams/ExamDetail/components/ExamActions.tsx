@@ -48,9 +48,23 @@ export function ExamActions({ exam }: { exam: Schemas['ExamResponse'] }) {
         <ListRow icon={Eye} tone="info" title="Preview as a student" onPress={openPreview} />
       )}
       {!isDraft && !exam.hasAttempts && (
-        <ListRow icon={Undo2} tone="warning" title="Withdraw test" onPress={withdrawExam} />
+        <ListRow
+          icon={Undo2}
+          tone="warning"
+          title="Withdraw test"
+          trailing={null}
+          onPress={withdrawExam}
+        />
       )}
-      {isDraft && <ListRow icon={Trash} tone="danger" title="Delete draft" onPress={deleteDraft} />}
+      {isDraft && (
+        <ListRow
+          icon={Trash}
+          tone="danger"
+          title="Delete draft"
+          trailing={null}
+          onPress={deleteDraft}
+        />
+      )}
     </RowGroup>
   );
 }

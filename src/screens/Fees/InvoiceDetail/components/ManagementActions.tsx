@@ -57,7 +57,13 @@ export function ManagementActions({ invoice }: { invoice: Schemas['InvoiceDetail
           <ListRow icon={Pencil} title="Correct invoice" onPress={() => setIsEditing(true)} />
         )}
         {isCancellable && (
-          <ListRow icon={Ban} tone="danger" title="Cancel invoice" onPress={cancelInvoice} />
+          <ListRow
+            icon={Ban}
+            tone="danger"
+            title="Cancel invoice"
+            trailing={null}
+            onPress={cancelInvoice}
+          />
         )}
         {isCancellable && cancellableGroupCount > 1 && (
           <ListRow
@@ -65,6 +71,7 @@ export function ManagementActions({ invoice }: { invoice: Schemas['InvoiceDetail
             tone="danger"
             title="Cancel the whole fee"
             subtitle={`${groupText} sent together and still unpaid`}
+            trailing={null}
             onPress={cancelGroup}
           />
         )}

@@ -1,11 +1,13 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { Schemas } from '../../../../api/types';
 import { Notice } from '../../../../components';
+import { useSession } from '../../../../context/MemberContext';
 import { useFormatters } from '../../../../hooks/useFormatters';
 
 /** Explains why an invoice is pending, failed or overpaid. */
 export function PaymentNotice({ invoice }: { invoice: Schemas['InvoiceDetail'] }) {
   const { formatMoney, formatDateTime } = useFormatters();
+  const isManager = useSession().member.role === 'management';
   const { intent, status, overpaidAmount } = invoice;
 
   if (Number(overpaidAmount) > 0) {
@@ -50,7 +52,7 @@ export function PaymentNotice({ invoice }: { invoice: Schemas['InvoiceDetail'] }
     <Notice
       tone="info"
       icon={Hourglass}
-      title="Waiting for the office to confirm."
+      title={`Waiting for ${isManager ? 'you' : 'the office'} to confirm.`}
       message={`A transfer of ${formatMoney(intent.amount)} was reported ${formatDateTime(intent.createdAt)}, with ${reference}.`}
     />
   );

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../../../api/types';
 import { AppText, Card, Column, Icon, Row } from '../../../../components';
+import { spacing } from '../../../../theme';
 import { useValueFormatter } from '../useValueFormatter';
 
 interface Props {
@@ -43,4 +44,6 @@ export function ReportRowCard({
   );
 }
 
-const styles = StyleSheet.create({ cell: { minWidth: '31%', maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  cell: { minWidth: '31%', maxWidth: '100%', paddingRight: spacing.xs },
+});

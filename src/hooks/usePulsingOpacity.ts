@@ -6,7 +6,7 @@ import { useReducedMotion } from '../context/MotionContext';
 const PERIOD_MS = 1400;
 
 /** An opacity that pulses while the component is mounted. It stays at 1 when motion is reduced. */
-export function usePulse() {
+export function usePulsingOpacity() {
   const [phase] = useState(() => new Animated.Value(0));
   const isMotionReduced = useReducedMotion();
   const useNativeDriver = usePlatform().supportsNativeAnimation;
