@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { AppText, Card, Column, Row, Touchable } from '../../../components';
 import { spacing } from '../../../theme';
+import { preventUnitBreaks } from '../../../utils/text';
 import { ContentThumbnail } from './ContentThumbnail';
 
 interface Props {
@@ -41,7 +42,7 @@ export function ContentCard({
                   {'New · '}
                 </AppText>
               )}
-              {details}
+              {preventUnitBreaks(details)}
             </AppText>
           </Column>
         </Touchable>

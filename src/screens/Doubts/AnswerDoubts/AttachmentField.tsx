@@ -4,15 +4,14 @@ import type { Schemas } from '../../../api/types';
 import {
   AddImageButton,
   AppText,
+  Button,
   Card,
   Column,
   IconButton,
-  ProgressBar,
   Row,
-  TextButton,
+  UploadProgress,
 } from '../../../components';
 import { useAction } from '../../../hooks/useAction';
-import { formatPercent } from '../../../utils/text';
 import { AnswerMedia } from '../components/AnswerMedia';
 import { useRecordingUpload } from './useRecordingUpload';
 
@@ -40,24 +39,22 @@ export function AttachmentField({ value, onChange }: Props) {
 
   if (isUploading) {
     return (
-      <Card gap="xs">
-        <Row>
-          <AppText variant="strong" isFlexible isTabular>
-            Uploading · {formatPercent(uploadedRatio)}
-          </AppText>
-          <TextButton label="Cancel" color="danger" onPress={cancelUpload} />
-        </Row>
-        <ProgressBar ratio={uploadedRatio} label="Upload" />
+      <Card>
+        <UploadProgress ratio={uploadedRatio} label="Upload" statusText="Uploading" />
+        <Button label="Cancel" variant="outline" isSmall onPress={cancelUpload} />
       </Card>
     );
   }
   if (value) {
     return (
-      <Card gap="xs">
+      <Card>
         <AnswerMedia {...value} />
-        <Row>
-          <TextButton label="Remove attachment" color="danger" onPress={() => onChange(null)} />
-        </Row>
+        <Button
+          label="Remove attachment"
+          variant="dangerOutline"
+          isSmall
+          onPress={() => onChange(null)}
+        />
       </Card>
     );
   }

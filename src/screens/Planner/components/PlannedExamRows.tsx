@@ -4,8 +4,8 @@ import { useState } from 'react';
 import type { Schemas } from '../../../api/types';
 import { Badge, ListRow, RowGroup, TextButton } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { capitalizeFirst, joinDetails } from '../../../utils/text';
-import { useBatchNames } from '../../Exams/hooks/useBatchNames';
+import { capitalizeFirst, joinDetails, preventUnitBreaks } from '../../../utils/text';
+import { useBatchNameFormatter } from '../../Setup/hooks/useBatchNameFormatter';
 import { STATUS_STYLES } from '../statusStyles';
 
 const PAGE_SIZE = 10;
@@ -13,16 +13,17 @@ const PAGE_SIZE = 10;
 function PlannedExamRow({ exam }: { exam: Schemas['PlannedExam'] }) {
   const navigation = useNavigation();
   const { label, icon, tone } = STATUS_STYLES[exam.status];
+  const formatBatchNames = useBatchNameFormatter();
   const lines = [
     useFormatters().formatWindow(exam.opensAt, exam.closesAt),
-    joinDetails(label, exam.kind === 'practice' && 'Practice', useBatchNames(exam.batchIds)),
+    joinDetails(label, exam.kind === 'practice' && 'Practice', formatBatchNames(exam.batchIds)),
   ];
   return (
     <ListRow
       icon={icon}
       tone={tone}
       title={exam.title}
-      subtitle={lines.map(capitalizeFirst).join('\n')}
+      subtitle={preventUnitBreaks(lines.map(capitalizeFirst).join('\n'))}
       trailing={
         exam.hasOverlap ? <Badge label="Overlaps" tone="warning" icon={TriangleAlert} /> : undefined
       }
