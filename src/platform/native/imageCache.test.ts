@@ -8,6 +8,7 @@ jest.mock('react-native-fs', () => ({
   mkdir: jest.fn(),
   moveFile: jest.fn(),
   downloadFile: jest.fn(),
+  isResumable: jest.fn(),
 }));
 
 function getLocalUri({ isCached = false, statusCode = 200 } = {}) {
@@ -32,4 +33,13 @@ test('a cached image is not downloaded again', async () => {
 test('an error response is not cached', async () => {
   await expect(getLocalUri({ statusCode: 404 })).rejects.toThrow('statusCode=404');
   expect(RNFS.moveFile).not.toHaveBeenCalled();
+});
+
+test('a download fails when iOS reports only that it is resumable', async () => {
+  RNFS.exists.mockResolvedValue(false);
+  RNFS.downloadFile.mockReturnValue({ promise: new Promise(() => {}) });
+  RNFS.isResumable.mockResolvedValueOnce(true);
+  const result = imageCache.getLocalUri('https://example.com/images/1', {}).catch(error => error);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect((await result).message).toContain('Image download failed');
 });

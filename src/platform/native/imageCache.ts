@@ -1,6 +1,7 @@
 import RNFS from 'react-native-fs';
 import { generateId } from '../../utils/ids';
 import type { ImageCache } from '../imageCache';
+import { downloadFile } from './downloadFile';
 
 // Not the caches directory, which the system may empty during an offline exam.
 const IMAGE_DIRECTORY = `${RNFS.DocumentDirectoryPath}/images`;
@@ -9,10 +10,9 @@ async function downloadImage(url: string, headers: Record<string, string>, path:
   await RNFS.mkdir(IMAGE_DIRECTORY, { NSURLIsExcludedFromBackupKey: true });
   // An interrupted download must not leave a partial file at `path`.
   const temporaryPath = `${RNFS.CachesDirectoryPath}/${generateId()}`;
-  const download = RNFS.downloadFile({ fromUrl: url, toFile: temporaryPath, headers });
-  const { statusCode } = await download.promise;
-  if (statusCode !== 200) {
-    throw new Error(`Image download failed: url=${url}, statusCode=${statusCode}`);
+  const result = await downloadFile({ fromUrl: url, toFile: temporaryPath, headers });
+  if (result?.statusCode !== 200) {
+    throw new Error(`Image download failed: url=${url}, statusCode=${result?.statusCode}`);
   }
   await RNFS.moveFile(temporaryPath, path);
 }

@@ -1,13 +1,12 @@
 import { keepLocalCopy } from '@react-native-documents/picker';
-import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import RNFS, { type DownloadResult } from 'react-native-fs';
+import RNFS from 'react-native-fs';
 import { AppError } from '../../services/errors';
 import { generateId } from '../../utils/ids';
-import type { ByteRange, FileSource, MediaFiles } from '../mediaFiles';
+import type { MediaFiles } from '../mediaFiles';
+import { downloadFile } from './downloadFile';
 
 const ROOT_DIRECTORY = `${RNFS.DocumentDirectoryPath}/media`;
-const INTERRUPTION_POLL_INTERVAL_MS = 1000;
 
 function resolvePath(path: string): string {
   return `${ROOT_DIRECTORY}/${path}`;
@@ -25,37 +24,6 @@ async function deleteIfPresent(absolutePath: string): Promise<void> {
   if (await RNFS.exists(absolutePath)) {
     await RNFS.unlink(absolutePath);
   }
-}
-
-/** Resolves to null when the transfer fails or is aborted. */
-function downloadRange(source: FileSource, range: ByteRange, toFile: string, signal: AbortSignal) {
-  return new Promise<DownloadResult | null>(resolve => {
-    const { jobId, promise } = RNFS.downloadFile({
-      fromUrl: source.uri,
-      toFile,
-      headers: { ...source.headers, Range: `bytes=${range.start}-${range.end - 1}` },
-      connectionTimeout: 15_000,
-    });
-    // On iOS, `promise` never settles when an interrupted task has resume data.
-    const pollTimer = setInterval(async () => {
-      if (Platform.OS === 'ios' && (await RNFS.isResumable(jobId))) {
-        finishDownload(null);
-      }
-    }, INTERRUPTION_POLL_INTERVAL_MS);
-
-    function stopDownload() {
-      RNFS.stopDownload(jobId);
-      finishDownload(null);
-    }
-
-    function finishDownload(result: DownloadResult | null) {
-      clearInterval(pollTimer);
-      signal.removeEventListener('abort', stopDownload);
-      resolve(result);
-    }
-    signal.addEventListener('abort', stopDownload);
-    promise.then(finishDownload, () => finishDownload(null));
-  });
 }
 
 export const mediaFiles: MediaFiles = {
@@ -85,8 +53,12 @@ export const mediaFiles: MediaFiles = {
   async appendRange(path, source, range, signal) {
     // downloadFile overwrites its destination, so each range goes through a temporary file.
     const temporaryPath = `${RNFS.CachesDirectoryPath}/${generateId()}`;
+    const headers = { ...source.headers, Range: `bytes=${range.start}-${range.end - 1}` };
     try {
-      const result = await downloadRange(source, range, temporaryPath, signal);
+      const result = await downloadFile(
+        { fromUrl: source.uri, toFile: temporaryPath, headers },
+        signal,
+      );
       if (result?.statusCode !== 206 || result.bytesWritten !== range.end - range.start) {
         return false;
       }
