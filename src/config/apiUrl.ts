@@ -1,13 +1,20 @@
-import { Platform } from 'react-native';
+import { NativeModules } from 'react-native';
 
 // Babel replaces this variable with its value at build time.
 declare const process: { env: { CHALKLINE_API_URL?: string } };
 
-export function getApiUrl(): string {
-  const configuredUrl = process.env.CHALKLINE_API_URL;
+const DEV_API_PORT = 8000;
+
+/** The dev API runs on the host from which Metro served the bundle. */
+function getDevApiUrl(): string {
+  const { scriptURL } = NativeModules.SourceCode.getConstants();
+  const hostname = /^https?:\/\/([^:/]+)/.exec(scriptURL)?.[1] ?? 'localhost';
+  return `http://${hostname}:${DEV_API_PORT}`;
+}
+
+export function getApiUrl(configuredUrl = process.env.CHALKLINE_API_URL): string {
   if (__DEV__ && !configuredUrl) {
-    // 10.0.2.2 is the Android emulator's address for its host.
-    return Platform.OS === 'android' ? 'http://10.0.2.2:8000' : 'http://localhost:8000';
+    return getDevApiUrl();
   }
   if (!configuredUrl || !(__DEV__ || configuredUrl.startsWith('https://'))) {
     throw new Error(`CHALKLINE_API_URL must be an https:// URL: value=${configuredUrl}`);
