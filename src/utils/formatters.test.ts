@@ -33,3 +33,16 @@ test.each([
 ])('the amount %s reads "%s"', (amount, expected) => {
   expect(createFormattersIn().formatMoney(amount)).toBe(expected);
 });
+
+test('a time zone that the phone knows only by its former name still formats', () => {
+  const { DateTimeFormat } = Intl;
+  const spy = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    if (options.timeZone === 'Europe/Kyiv') {
+      throw new RangeError('Incorrect timeZone information provided');
+    }
+    return new DateTimeFormat(locale, options);
+  });
+  const { formatPattern } = createFormattersIn('Europe/Kyiv');
+  expect(formatPattern('2030-01-15T10:00:00Z', 'HH:mm')).toBe('12:00');
+  spy.mockRestore();
+});

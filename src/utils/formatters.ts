@@ -1,4 +1,6 @@
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 import { format } from 'date-fns/format';
 import type { Schemas } from '../api/types';
 
@@ -8,10 +10,30 @@ type Locale = Pick<Schemas['InstituteResponse'], 'timezone' | 'currency' | 'coun
 const DAY_MS = 24 * 60 * 60 * 1000;
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
 
+// Hermes takes its time zone names from the phone, which may list only a zone's former name.
+const FORMER_ZONE_NAMES: Record<string, string> = {
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+};
+
+function resolveTimeZone(name: string): string {
+  const formerName = FORMER_ZONE_NAMES[name];
+  return formerName && Number.isNaN(getTimezoneOffset(name)) ? formerName : name;
+}
+
 /** Formats dates and money in the institute's time zone and currency. */
 export function createFormatters({ timezone, currency, country }: Locale, getNow: () => number) {
+  const resolvedZone = resolveTimeZone(timezone);
+
   function formatPattern(instant: Instant, pattern: string): string {
-    return formatInTimeZone(new Date(instant), timezone, pattern);
+    return formatInTimeZone(new Date(instant), resolvedZone, pattern);
+  }
+
+  /** The instant at which the institute's clocks show `time` ("10:00") on `dayKey`. */
+  function parseLocalTime(dayKey: string, time: string): Date {
+    return fromZonedTime(`${dayKey}T${time}`, resolvedZone);
   }
 
   /** "2027-01-17": the calendar day of `instant` at the institute. */
@@ -66,6 +88,7 @@ export function createFormatters({ timezone, currency, country }: Locale, getNow
 
   return {
     formatPattern,
+    parseLocalTime,
     getDayKey,
     formatDayKey,
     formatDate,

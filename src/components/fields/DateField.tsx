@@ -1,4 +1,3 @@
-import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { useAppServices } from '../../context/AppContext';
@@ -20,15 +19,13 @@ export interface DateFieldProps extends FieldProps {
 export function DateField({ mode, value, onChange, ...fieldProps }: DateFieldProps) {
   const { platform, clock } = useAppServices();
   const { timezone } = useSession().institute;
-  const { formatDateTime, formatDayKey, getDayKey } = useFormatters();
+  const { formatDateTime, formatDayKey, getDayKey, parseLocalTime } = useFormatters();
   const [pickerValue, setPickerValue] = useState<Date | null>(null);
   const isDate = mode === 'date';
 
   function openPicker() {
     const isDayKey = isDate && value !== '';
-    setPickerValue(
-      isDayKey ? fromZonedTime(`${value}T12:00`, timezone) : new Date(value || clock.getNow()),
-    );
+    setPickerValue(isDayKey ? parseLocalTime(value, '12:00') : new Date(value || clock.getNow()));
   }
 
   function confirmDate(date: Date) {

@@ -1,7 +1,7 @@
 import type { Schemas } from '../../api/types';
 import type { PeerConnection, TracksBySource, TrackSource } from '../../platform/liveMedia';
 import { hasErrorCode } from '../../services/errors';
-import { RetryLoop } from '../answerQueue/RetryLoop';
+import { RetryLoop } from '../../utils/RetryLoop';
 import { MediaLink, type MediaLinkContext } from './MediaLink';
 import { createLocalSdp } from './negotiation';
 

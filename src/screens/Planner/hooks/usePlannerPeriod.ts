@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { addHours } from 'date-fns/addHours';
 import { useMemo } from 'react';
 import { usePlannedExams } from '../../../api/planner';
 import type { Schemas } from '../../../api/types';
 import { useAppServices } from '../../../context/AppContext';
-import { useSession } from '../../../context/MemberContext';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Period } from '../periods';
 
@@ -19,8 +17,7 @@ export type DatedExam = Schemas['PlannedExam'] & { opensOn: string };
 export function usePlannerPeriod({ startsOn, endsOn }: Period, batchId?: string) {
   const navigation = useNavigation();
   const { clock } = useAppServices();
-  const { timezone } = useSession().institute;
-  const { getDayKey } = useFormatters();
+  const { getDayKey, parseLocalTime } = useFormatters();
   const query = usePlannedExams({ startsOn, endsOn, batchId });
 
   const allExams = useMemo<DatedExam[]>(
@@ -30,7 +27,7 @@ export function usePlannerPeriod({ startsOn, endsOn }: Period, batchId?: string)
 
   /** Opens the builder on `dayKey`, or at the next quarter hour if that morning has passed. */
   function createExam(dayKey: string) {
-    const morning = fromZonedTime(`${dayKey}T${DEFAULT_OPENING_TIME}`, timezone).getTime();
+    const morning = parseLocalTime(dayKey, DEFAULT_OPENING_TIME).getTime();
     const nextStep = Math.ceil(clock.getNow() / TIME_STEP_MS) * TIME_STEP_MS;
     const opensAt = new Date(Math.max(morning, nextStep));
     navigation.navigate('ExamBuilder', {
