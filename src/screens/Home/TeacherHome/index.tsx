@@ -9,8 +9,8 @@ export function TeacherHomeScreen() {
     <HomeScreen>
       <RunningExamsCard />
       <PlannerSection />
-      <OpenDoubtsRow />
       <TodayClassesSection />
+      <OpenDoubtsRow />
     </HomeScreen>
   );
 }
