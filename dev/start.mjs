@@ -18,7 +18,7 @@ const { result } = concurrently(
   [
     {
       name: 'api',
-      command: `${PYTHON} -m gunicorn --worker-class gevent --bind ${API_HOST}:${API_PORT} --graceful-timeout 1 --reload dev.wsgi:app`,
+      command: `${PYTHON} -m gunicorn --worker-class gevent --bind ${API_HOST}:${API_PORT} --keep-alive 30 --graceful-timeout 1 --reload dev.wsgi:app`,
     },
     {
       name: 'celery',
