@@ -238,7 +238,8 @@ export class AttemptSession {
       const hasPendingAnswers = listAnswers(this.progress, 'pending').length > 0;
       this.isStale ||= hasPendingAnswers || !hasErrorCode(error, 'server_busy');
       this.updateState({ sendError: error });
-      throw error;
+      // Answers must arrive within the grace period, so they skip a busy server's longer backoff.
+      throw hasPendingAnswers ? new Error(`Answers were not saved: attemptId=${this.id}`) : error;
     }
   }
 
