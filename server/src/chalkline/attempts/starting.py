@@ -2,7 +2,9 @@
 
 from uuid import UUID
 
+from psycopg.errors import UniqueViolation
 from sqlalchemy import bindparam, func, select
+from sqlalchemy.exc import IntegrityError
 
 from chalkline.attempts.models import Attempt
 from chalkline.attempts.schemas import AttemptCreate, AttemptResponse
@@ -11,7 +13,7 @@ from chalkline.attempts.signals import attempt_started
 from chalkline.attempts.timing import calculate_deadline
 from chalkline.core.access import Actor
 from chalkline.core.clock import get_current_time
-from chalkline.core.database import acquire_advisory_lock, db
+from chalkline.core.database import db
 from chalkline.core.errors import ConflictError, NotFoundError
 from chalkline.exams.models import Exam, ExamBatch, ExamStatus
 from chalkline.exams.paper import generate_seed, load_paper
@@ -36,8 +38,6 @@ SELECT_START_CONTEXT = select(
 
 
 def start_attempt(actor: Actor, body: AttemptCreate) -> AttemptResponse:
-    # Serialises this student's concurrent starts, so the second one resumes the first.
-    acquire_advisory_lock(f"start_attempt:{actor.member_id}")
     context = db.session.execute(
         SELECT_START_CONTEXT, {"exam_id": body.exam_id, "member_id": actor.member_id}
     ).first()
@@ -58,7 +58,14 @@ def start_attempt(actor: Actor, body: AttemptCreate) -> AttemptResponse:
     attempt = build_attempt(exam, actor.member_id, batch_id, attempt_count + 1)
     attempt.session_id = actor.session_id if exam.proctored else None
     db.session.add(attempt)
-    db.session.flush()
+    try:
+        db.session.flush()
+    except IntegrityError as error:
+        if not isinstance(error.orig, UniqueViolation):
+            raise
+        # A concurrent start by the same student committed first, so this one resumes it.
+        db.session.rollback()
+        return start_attempt(actor, body)
     attempt_started.send(attempt, actor=actor, selfie_url=body.selfie_url)
     db.session.commit()
     return serialize_attempt(attempt, answers=[])

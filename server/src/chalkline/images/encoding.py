@@ -31,13 +31,14 @@ def decode_image(stream: IO[bytes]) -> Image.Image:
             raise too_large_error
         # draft() lets the JPEG decoder skip the resolution that encode_image would discard.
         picture.draft("RGB", (MAX_SIDE_PIXELS, MAX_SIDE_PIXELS))
-        return ImageOps.exif_transpose(picture)
+        ImageOps.exif_transpose(picture, in_place=True)
     except Image.DecompressionBombError as error:
         raise too_large_error from error
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidInputError(
             "invalid_image", f"file is not a valid image: formats={ACCEPTED_FORMATS}", field="file"
         ) from error
+    return picture
 
 
 def encode_image(picture: Image.Image, image_format: str = "WEBP") -> EncodedImage:

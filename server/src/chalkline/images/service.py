@@ -1,4 +1,5 @@
 from collections.abc import Iterable
+from io import BytesIO
 from pathlib import Path
 from typing import IO
 from uuid import UUID, uuid4
@@ -44,8 +45,10 @@ def store_image(
 def upload_image(actor: Actor, stream: IO[bytes]) -> Image:
     is_private = actor.role is Role.STUDENT
     image_format = PRIVATE_IMAGE_FORMAT if is_private else "WEBP"
+    # Pillow asks for a file descriptor, which would move an in-memory upload to disk.
+    content = BytesIO(stream.read())
     image = store_image(
-        run_in_thread(lambda: encode_image(decode_image(stream), image_format)),
+        run_in_thread(lambda: encode_image(decode_image(content), image_format)),
         institute_id=actor.institute_id,
         uploaded_by=actor.member_id,
         is_private=is_private,

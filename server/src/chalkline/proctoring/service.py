@@ -1,9 +1,9 @@
 """Records proctor events, and locks an attempt whose student keeps leaving the app."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import Row, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from chalkline.attempts.binding import claim_attempt
@@ -28,11 +28,15 @@ MAX_SELFIE_AGE = timedelta(minutes=30)
 ATTEMPT_LOCKED = ServerEvent("attempt:locked", AttemptReference)
 
 INSERT_EVENT = insert(ProctorEvent).on_conflict_do_nothing().returning(ProctorEvent.id)
+SELECT_OWN_IMAGE = select(Image.id, Image.created_at).filter_by(
+    id=bindparam("id"), uploaded_by=bindparam("member_id")
+)
 
 
-def load_own_image(actor: Actor, image_url: str, *, field: str) -> Image:
-    image = db.session.get(Image, parse_image_id(image_url))
-    if image is None or image.uploaded_by != actor.member_id:
+def load_own_image(actor: Actor, image_url: str, *, field: str) -> Row[UUID, datetime]:
+    parameters = {"id": parse_image_id(image_url), "member_id": actor.member_id}
+    image = db.session.connection().execute(SELECT_OWN_IMAGE, parameters).first()
+    if image is None:
         raise InvalidInputError(
             "unknown_image", f"{field} is not the caller's upload: url={image_url}", field=field
         )
@@ -50,15 +54,14 @@ def record_selfie(attempt: Attempt, *, actor: Actor, selfie_url: str | None) -> 
             f"A proctored exam needs a recent selfieUrl: max_age={MAX_SELFIE_AGE}",
             field="selfieUrl",
         )
-    db.session.add(
-        ProctorEvent(
-            attempt_id=attempt.id,
-            id=uuid4(),
-            type=ProctorEventType.SELFIE,
-            at=attempt.started_at,
-            image_id=selfie.id,
-        )
-    )
+    row = {
+        "attempt_id": attempt.id,
+        "id": uuid4(),
+        "type": ProctorEventType.SELFIE,
+        "at": attempt.started_at,
+        "image_id": selfie.id,
+    }
+    db.session.connection().execute(INSERT_EVENT, row)
 
 
 def record_event(actor: Actor, attempt_id: UUID, event: ProctorEventInput) -> AttemptState:
@@ -68,7 +71,8 @@ def record_event(actor: Actor, attempt_id: UUID, event: ProctorEventInput) -> At
     event.at = min(max(event.at, attempt.started_at), get_current_time())
 
     row = {"attempt_id": attempt.id, "id": event.id, "type": event.type, "at": event.at}
-    is_new = db.session.scalar(INSERT_EVENT, row | {"image_id": image.id if image else None})
+    row["image_id"] = image.id if image else None
+    is_new = db.session.connection().scalar(INSERT_EVENT, row)
     if is_new:
         attempt.updated_at = get_current_time()
         if event.type is ProctorEventType.APP_BACKGROUND:
