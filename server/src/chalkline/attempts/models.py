@@ -41,6 +41,18 @@ class Attempt(InstituteRecord):
             postgresql_where="submitted_at IS NULL",
         ),
         Index("ix_attempts_due", "deadline", postgresql_where="status = 'in_progress'"),
+        # Every result that is read before release looks up these two.
+        Index(
+            "ix_attempts_submitted",
+            "exam_id",
+            "submitted_at",
+            postgresql_where="submitted_at IS NOT NULL",
+        ),
+        Index(
+            "ix_attempts_readmittable",
+            "exam_id",
+            postgresql_where="status = 'locked' OR is_abandoned",
+        ),
         Index("ix_attempts_ranking", "exam_id", "batch_id", "number", "score"),
         CheckConstraint("(status = 'graded') = (score IS NOT NULL)", name="graded_has_score"),
     )

@@ -3,9 +3,9 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Integer, bindparam, cast, func, or_, select, update
+from sqlalchemy import Integer, bindparam, cast, exists, func, or_, select, text, update
 
-from chalkline.attempts.models import Answer, Attempt, AttemptStatus
+from chalkline.attempts.models import Answer, Attempt
 from chalkline.core.access import Actor
 from chalkline.core.clock import get_current_time
 from chalkline.core.database import db
@@ -21,11 +21,15 @@ READMIT_WINDOW = timedelta(minutes=15)
 # Exam.shows_solutions as an SQL condition.
 SHOWS_SOLUTIONS = or_(Exam.kind == ExamKind.PRACTICE, Exam.released_at.is_not(None))
 
+IS_EXAMS_ATTEMPT = Attempt.exam_id == bindparam("exam_id")
+# Each subquery has a partial index, which a prepared statement uses only with a literal status.
 SELECT_RELEASE_INPUTS = select(
-    func.max(Attempt.deadline).filter(Attempt.status == AttemptStatus.IN_PROGRESS),
-    func.max(Attempt.submitted_at),
-    func.bool_or(or_(Attempt.status == AttemptStatus.LOCKED, Attempt.is_abandoned)),
-).where(Attempt.exam_id == bindparam("exam_id"))
+    select(func.max(Attempt.deadline))
+    .where(IS_EXAMS_ATTEMPT, text("status = 'in_progress'"))
+    .scalar_subquery(),
+    select(func.max(Attempt.submitted_at)).where(IS_EXAMS_ATTEMPT).scalar_subquery(),
+    exists().where(IS_EXAMS_ATTEMPT, text("(status = 'locked' OR is_abandoned)")),
+)
 
 
 def get_release_status(exam: Exam) -> ReleaseStatus:
