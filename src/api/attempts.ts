@@ -11,6 +11,10 @@ export const RESULTS_KEY = ['results'];
 
 const POLL_INTERVAL_MS = 60_000;
 
+export function getResultKey(attemptId: string): string[] {
+  return [...RESULTS_KEY, attemptId];
+}
+
 /** Polls only while its screen is focused, so it adds no load during an exam. */
 export function useAssignedExams(tab: Schemas['AssignmentTab']) {
   const api = useApi();
@@ -64,7 +68,7 @@ export function useAttemptSession(id: string) {
 export function useResult(attemptId: string) {
   const api = useApi();
   return useQuery({
-    queryKey: [...RESULTS_KEY, attemptId],
+    queryKey: getResultKey(attemptId),
     queryFn: () => api.get('/attempts/{id}/result', { path: { id: attemptId } }),
     refetchInterval: query => (query.state.data?.solutionsAt ? POLL_INTERVAL_MS : false),
   });

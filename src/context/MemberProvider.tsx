@@ -1,5 +1,6 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type PropsWithChildren } from 'react';
+import { getResultKey } from '../api/attempts';
 import { AnswerQueue } from '../modules/answerQueue/AnswerQueue';
 import { AttemptStorage } from '../modules/answerQueue/AttemptStorage';
 import { createAttemptTransport } from '../modules/answerQueue/attemptTransport';
@@ -29,16 +30,19 @@ function createMemberServices(
   };
   const api = createApiClient(backend, credentials);
   const socket = backend.createSocket(credentials);
+  const queryClient = createQueryClient();
   return {
     api,
     socket,
     answerQueue: new AnswerQueue({
       clock,
       storage: new AttemptStorage(platform.storage, memberId),
-      transport: createAttemptTransport(api, socket, platform),
+      transport: createAttemptTransport(api, socket, platform, result =>
+        queryClient.setQueryData(getResultKey(result.attemptId), result),
+      ),
     }),
     notificationTray: new NotificationTray(memberId, { ...platform, clock }),
-    queryClient: createQueryClient(),
+    queryClient,
     persistOptions: createPersistOptions(platform.storage, memberId),
   };
 }

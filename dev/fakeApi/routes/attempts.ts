@@ -70,8 +70,11 @@ export function registerAttemptRoutes(server: FakeServer, attempt = createAttemp
   server.setRoute('put', '/attempts/{id}/answers', ({ body }) => saveAnswers(body.answers));
   server.setEventHandler('answer:save', answer => saveAnswers([answer]));
   server.setRoute('post', '/attempts/{id}/submit', ({ body }) => {
-    attempt.status = 'graded';
-    return saveAnswers(body.answers);
+    if (!body.expiredDeadline || Date.parse(body.expiredDeadline) >= Date.parse(attempt.deadline)) {
+      attempt.status = 'graded';
+    }
+    const result = attempt.status === 'graded' ? createResult() : null;
+    return { ...saveAnswers(body.answers), result };
   });
   server.setRoute('get', '/attempts/{id}/result', () => createResult());
 }

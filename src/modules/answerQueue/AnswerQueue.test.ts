@@ -26,6 +26,7 @@ async function launchQueue(memberId = 'student') {
       createApiClient(server.backend, credentials),
       server.backend.createSocket(credentials),
       platform,
+      jest.fn(),
     ),
   });
   await queue.restoreAttempts();
@@ -172,6 +173,49 @@ test('an extension that the phone did not hear of prevents the automatic submit'
   serverAttempt.deadline = getTimeAfter(70);
   await jest.advanceTimersByTimeAsync(61 * MINUTE_MS);
   expect(session.phase).toBe('answering');
+});
+
+describe('with a submit delay', () => {
+  const SUBMIT_DELAY_MS = 20_000;
+
+  beforeEach(async () => {
+    platform = createTestPlatform();
+    await launchQueue();
+    session = await queue.openAttempt(createAttempt({ submitDelayMs: SUBMIT_DELAY_MS }));
+  });
+
+  test('no request is made before the delay ends', async () => {
+    await jest.advanceTimersByTimeAsync(60 * MINUTE_MS + SUBMIT_DELAY_MS - 1);
+    expect(server.calls).toEqual([]);
+  });
+
+  test('the attempt is submitted when the delay ends', async () => {
+    await jest.advanceTimersByTimeAsync(60 * MINUTE_MS + SUBMIT_DELAY_MS);
+    expect(serverAttempt.status).toBe('graded');
+  });
+
+  test('a pending answer is sent during the delay', async () => {
+    server.isReachable.setState(false);
+    await answerQuestion('question-1', ['A']);
+    await jest.advanceTimersByTimeAsync(60 * MINUTE_MS);
+    await reconnectServer();
+    expect(serverAttempt.answers).toEqual({ 'question-1': ['A'] });
+  });
+
+  test('a submit by the student is sent at once', async () => {
+    session.requestSubmit();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(serverAttempt.status).toBe('graded');
+  });
+});
+
+test('a paper stored without submitDelayMs is submitted at the deadline', async () => {
+  platform = createTestPlatform();
+  await launchQueue();
+  await queue.openAttempt(createAttempt({ submitDelayMs: undefined }));
+  await launchQueue();
+  await jest.advanceTimersByTimeAsync(60 * MINUTE_MS);
+  expect(serverAttempt.status).toBe('graded');
 });
 
 test('answers cannot change after the deadline while offline', async () => {

@@ -16,12 +16,12 @@ export class AnswerQueue {
   }
 
   async openAttempt(attempt: Schemas['AttemptResponse']): Promise<AttemptSession> {
-    const { id, exam, startedAt, questions } = attempt;
+    const { id, exam, startedAt, questions, submitDelayMs } = attempt;
     // A settled session is replaced, because the server withholds a graded attempt's questions.
     const session =
       this.listSessions().find(existing => existing.id === id && !existing.isSettled()) ??
       new AttemptSession(
-        { id, exam, startedAt, questions },
+        { id, exam, startedAt, questions, submitDelayMs },
         createProgress(attempt),
         this.dependencies,
       );

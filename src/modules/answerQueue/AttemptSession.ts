@@ -89,6 +89,15 @@ export class AttemptSession {
     return Date.parse(this.progress.deadline) - this.dependencies.clock.getNow();
   }
 
+  /** The delay keeps phones that share a deadline from submitting at once. Answers never wait. */
+  private get msUntilSubmit(): number {
+    return this.progress.isSubmitRequested ? 0 : this.remainingMs + (this.paper.submitDelayMs ?? 0);
+  }
+
+  private get isSubmitDue(): boolean {
+    return this.phase === 'submitting' && this.msUntilSubmit <= 0;
+  }
+
   changeAnswer(questionId: string, change: AnswerChange): void {
     if (this.phase === 'answering') {
       this.commitProgress(
@@ -190,12 +199,17 @@ export class AttemptSession {
       () => this.updateState({ hasStorageError: false }),
       () => this.updateState({ hasStorageError: true }),
     );
-    clearTimeout(this.deadlineTimer);
-    if (this.phase === 'answering') {
-      // A teacher may have added time, so the deadline is checked before the automatic submit.
-      this.deadlineTimer = setTimeout(() => this.synchronizeState(), this.remainingMs);
-    }
+    this.scheduleDeadlineTimer();
     this.sendLoop.run();
+  }
+
+  /** The timer fires at the deadline, and again when the automatic submit is due. */
+  private scheduleDeadlineTimer(): void {
+    clearTimeout(this.deadlineTimer);
+    const delayMs = this.remainingMs > 0 ? this.remainingMs : this.msUntilSubmit;
+    if (this.phase === 'answering' || (this.phase === 'submitting' && !this.isSubmitDue)) {
+      this.deadlineTimer = setTimeout(() => this.commitProgress(this.collectViewTime()), delayMs);
+    }
   }
 
   private async writeToStorage(): Promise<void> {
@@ -219,11 +233,7 @@ export class AttemptSession {
     if (this.phase === 'locked' && backgroundEvent) {
       return () => this.sendEvent(backgroundEvent);
     }
-    if (
-      this.isStale ||
-      this.phase === 'submitting' ||
-      listAnswers(this.progress, 'pending').length > 0
-    ) {
+    if (this.isStale || this.isSubmitDue || listAnswers(this.progress, 'pending').length > 0) {
       return () => this.sendAnswers();
     }
     return event && (() => this.sendEvent(event));
@@ -245,7 +255,7 @@ export class AttemptSession {
 
   private async sendAnswers(): Promise<void> {
     const { clock, transport } = this.dependencies;
-    const { timeSpentMs } = this.progress;
+    const { deadline, isSubmitRequested, timeSpentMs } = this.progress;
     const pendingAnswers = listAnswers(this.progress, 'pending');
     const answers = pendingAnswers.map(({ questionId, values, sequence, markedForReview }) => ({
       questionId,
@@ -254,12 +264,14 @@ export class AttemptSession {
       markedForReview,
       timeSpentMs: timeSpentMs[questionId],
     }));
-    const shouldSubmit = this.phase === 'submitting' && !this.isStale;
+    const shouldSubmit = this.isSubmitDue && !this.isStale;
+    // A teacher may have added time, in which case the server ignores the automatic submit.
+    const expiredDeadline = isSubmitRequested ? undefined : deadline;
     this.isStale = false;
 
     await this.lastWrite;
     const result = await (shouldSubmit
-      ? transport.submitAttempt(this.id, { answers, timeSpentMs })
+      ? transport.submitAttempt(this.id, { answers, timeSpentMs, expiredDeadline })
       : transport.saveAnswers(this.id, answers));
     clock.setServerTime(result.serverTime);
     this.commitProgress(applyAcknowledgement(this.progress, pendingAnswers, result));

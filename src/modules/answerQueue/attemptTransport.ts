@@ -30,6 +30,7 @@ export function createAttemptTransport(
   api: ApiClient,
   socket: SocketClient,
   platform: PlatformAdapters,
+  onResult: (result: Schemas['AttemptResult']) => void,
 ): AttemptTransport {
   return {
     async sendEvent(attemptId, { id, type, at, sequence, photo }) {
@@ -55,6 +56,12 @@ export function createAttemptTransport(
         : sendOverHttp();
     },
 
-    submitAttempt: (id, body) => api.post('/attempts/{id}/submit', { path: { id }, body }),
+    async submitAttempt(id, body) {
+      const response = await api.post('/attempts/{id}/submit', { path: { id }, body });
+      if (response.result) {
+        onResult(response.result);
+      }
+      return response;
+    },
   };
 }

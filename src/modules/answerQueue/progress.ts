@@ -16,7 +16,13 @@ export interface LocalAnswer {
 export type AnswerChange = Partial<Pick<LocalAnswer, 'values' | 'markedForReview'>>;
 
 /** The part of an attempt that never changes. */
-export type Paper = Pick<Schemas['AttemptResponse'], 'id' | 'exam' | 'startedAt' | 'questions'>;
+export interface Paper extends Pick<
+  Schemas['AttemptResponse'],
+  'id' | 'exam' | 'startedAt' | 'questions'
+> {
+  /** From the deadline to the automatic submit. A stored paper without it has no delay. */
+  submitDelayMs?: number;
+}
 
 export interface Progress extends Pick<
   Schemas['SaveResult'],

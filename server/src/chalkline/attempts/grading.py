@@ -22,8 +22,8 @@ SELECT_ANSWER_VALUES = select(Answer.question_id, Answer.values).where(
 
 
 def calculate_score(paper: Paper, attempt: Attempt) -> Decimal:
-    answers = db.session.execute(SELECT_ANSWER_VALUES, {"attempt_id": attempt.id}).all()
-    values_by_question_id = dict(answers)
+    answers = db.session.connection().execute(SELECT_ANSWER_VALUES, {"attempt_id": attempt.id})
+    values_by_question_id = dict(answers.all())
     # A question without an answer row is marked too, because a regrade can give it full marks.
     return sum_marks(
         mark_answer(question.content, values_by_question_id.get(question_id, ()))

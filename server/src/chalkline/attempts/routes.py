@@ -6,7 +6,6 @@ from chalkline.attempts.schemas import (
     AttemptCreate,
     AttemptResponse,
     SaveResult,
-    SubmitRequest,
 )
 from chalkline.core.access import ALL_MEMBERS, STUDENTS, get_actor
 from chalkline.core.clock import get_current_time
@@ -42,8 +41,3 @@ def get_attempt(path: IdPath) -> AttemptResponse:
 def save_answers(path: IdPath, body: AnswerBatch) -> SaveResult:
     """The HTTP form of the socket event `answer:save`."""
     return answers.save_answers(get_actor(), path.id, body.answers, get_current_time())
-
-
-@router.post("/attempts/<uuid:id>/submit", roles=STUDENTS)
-def submit_attempt(path: IdPath, body: SubmitRequest) -> SaveResult:
-    return service.submit_attempt(get_actor(), path.id, body)

@@ -7,7 +7,7 @@ from pydantic import Field
 
 from chalkline.attempts.models import AttemptStatus
 from chalkline.core.pagination import PageQuery
-from chalkline.core.schemas import Marks, RequestModel, ResponseModel
+from chalkline.core.schemas import Marks, RequestModel, ResponseModel, Timestamp
 from chalkline.exams.schemas import ExamSummary, StudentQuestion
 from chalkline.images.schemas import ImageUrl
 from chalkline.questions.schemas import MAX_SELECTION_SIZE, AnswerValues
@@ -43,6 +43,11 @@ class SubmitRequest(AnswerBatch):
         max_length=MAX_SELECTION_SIZE,
         description="Total time by question id, including unanswered questions.",
     )
+    expired_deadline: Timestamp | None = Field(
+        default=None,
+        description="The deadline that caused an automatic submit. "
+        "If the attempt now has a later one, the answers are saved and it stays in progress.",
+    )
 
 
 class AttemptState(ResponseModel):
@@ -70,6 +75,7 @@ class AttemptResponse(AttemptState):
     exam_id: UUID
     exam: ExamSummary
     started_at: datetime
+    submit_delay_ms: int = Field(description="From the deadline to the automatic submit.")
     last_sequence: int
     questions: list[StudentQuestion] = Field(description="Empty from submission until release.")
     answers: dict[UUID, list[str]]

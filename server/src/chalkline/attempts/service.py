@@ -1,8 +1,9 @@
 from collections.abc import Sequence
+from functools import lru_cache
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, func, select
 
 from chalkline.attempts.answers import save_answers, save_time_spent
 from chalkline.attempts.binding import claim_attempt
@@ -13,18 +14,22 @@ from chalkline.attempts.schemas import (
     AnswerDetails,
     AttemptResponse,
     AttemptState,
-    SaveResult,
     SubmitRequest,
 )
-from chalkline.attempts.timing import calculate_deadline, is_past_grace_period
+from chalkline.attempts.timing import (
+    calculate_deadline,
+    calculate_submit_delay_ms,
+    is_past_grace_period,
+)
 from chalkline.core.access import Actor
 from chalkline.core.clock import get_current_time
 from chalkline.core.database import db
 from chalkline.core.realtime import ServerEvent, get_member_room
-from chalkline.exams.models import Exam
+from chalkline.exams.models import Exam, ExamBatch
 from chalkline.exams.paper import load_paper
 from chalkline.exams.schemas import ExamReference, ExamSummary
 from chalkline.exams.signals import exam_changed
+from chalkline.members.models import BatchMember
 
 DEADLINE_CHANGED = ServerEvent("exam:deadline-changed", ExamReference)
 
@@ -45,8 +50,13 @@ class StoredAnswer(NamedTuple):
     marked_for_review: bool
 
 
+class Submission(NamedTuple):
+    attempt: Attempt
+    rejected_sequences: list[int]
+
+
 def load_answers(attempt: Attempt) -> list[StoredAnswer]:
-    rows = db.session.execute(SELECT_ANSWERS, {"attempt_id": attempt.id})
+    rows = db.session.connection().execute(SELECT_ANSWERS, {"attempt_id": attempt.id}).all()
     return [StoredAnswer(*row) for row in rows]
 
 
@@ -77,7 +87,7 @@ def get_attempt(actor: Actor, attempt_id: UUID) -> AttemptResponse:
     return response
 
 
-def submit_attempt(actor: Actor, attempt_id: UUID, body: SubmitRequest) -> SaveResult:
+def submit_attempt(actor: Actor, attempt_id: UUID, body: SubmitRequest) -> Submission:
     """Save the remaining answers and grade the attempt. Repeating the call changes nothing."""
     arrival_time = get_current_time()
     attempt = lock_attempt(actor, attempt_id)
@@ -86,11 +96,12 @@ def submit_attempt(actor: Actor, attempt_id: UUID, body: SubmitRequest) -> SaveR
     if body.answers:
         saved = save_answers(actor, attempt_id, body.answers, arrival_time, autocommit=False)
         rejected_sequences = saved.rejected_sequences
-    if attempt.status is AttemptStatus.IN_PROGRESS:
+    is_extended = body.expired_deadline is not None and attempt.deadline > body.expired_deadline
+    if attempt.status is AttemptStatus.IN_PROGRESS and not is_extended:
         save_time_spent(attempt, body.time_spent_ms)
         grade_attempts(attempt.exam, [attempt], is_abandoned=bool(rejected_sequences))
     db.session.commit()
-    return SaveResult(**dict(serialize_state(attempt)), rejected_sequences=rejected_sequences)
+    return Submission(attempt, rejected_sequences)
 
 
 def serialize_state(attempt: Attempt) -> AttemptState:
@@ -104,6 +115,13 @@ def serialize_state(attempt: Attempt) -> AttemptState:
     )
 
 
+@lru_cache(maxsize=128)
+def estimate_student_count(exam_id: UUID) -> int:
+    """The cached count only scales the submit delay, so it need not follow later enrolments."""
+    batch_ids = select(ExamBatch.batch_id).filter_by(exam_id=exam_id)
+    return db.session.scalars(select(func.count()).where(BatchMember.batch_id.in_(batch_ids))).one()
+
+
 def serialize_attempt(attempt: Attempt, answers: Sequence[StoredAnswer]) -> AttemptResponse:
     exam = attempt.exam
     paper = load_paper(exam.id, exam.paper_version)
@@ -112,6 +130,7 @@ def serialize_attempt(attempt: Attempt, answers: Sequence[StoredAnswer]) -> Atte
         exam_id=exam.id,
         exam=ExamSummary.model_validate(exam),
         started_at=attempt.started_at,
+        submit_delay_ms=calculate_submit_delay_ms(attempt.seed, estimate_student_count(exam.id)),
         last_sequence=max([0, *(answer.sequence for answer in answers)]),
         questions=paper.arrange_questions(
             attempt.order, attempt.seed, shuffle_options=exam.shuffle_options

@@ -1,11 +1,18 @@
-from chalkline.core.access import ALL_MEMBERS, STAFF, get_actor
+from chalkline.attempts.schemas import SubmitRequest
+from chalkline.core.access import ALL_MEMBERS, STAFF, STUDENTS, get_actor
 from chalkline.core.routing import Router
 from chalkline.core.schemas import IdPath
 from chalkline.exams.service import load_exam
 from chalkline.results import release, service
-from chalkline.results.schemas import AttemptResult, ReleaseStatus
+from chalkline.results.schemas import AttemptResult, ReleaseStatus, SubmitResult
 
 router = Router("results")
+
+
+@router.post("/attempts/<uuid:id>/submit", roles=STUDENTS)
+def submit_attempt(path: IdPath, body: SubmitRequest) -> SubmitResult:
+    """Grade the attempt. The response holds its result, so the phone needs no second request."""
+    return service.submit_for_result(get_actor(), path.id, body)
 
 
 @router.get("/attempts/<uuid:id>/result", roles=ALL_MEMBERS)

@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from chalkline.attempts.marking import Outcome
+from chalkline.attempts.schemas import SaveResult
 from chalkline.core.schemas import Marks, ResponseModel
 from chalkline.exams.schemas import ExamSummary, StudentQuestion
 
@@ -57,3 +58,7 @@ class AttemptResult(BatchStanding):
     is_rank_final: bool
     solutions_at: datetime | None = Field(description="Null once the solutions are shown.")
     questions: list[ResultQuestion] = Field(description="Empty until the solutions are shown.")
+
+
+class SubmitResult(SaveResult):
+    result: AttemptResult | None = Field(description="Null if the attempt is locked or extended.")

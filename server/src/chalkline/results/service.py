@@ -7,7 +7,13 @@ from sqlalchemy import bindparam, func, select
 
 from chalkline.attempts.marking import ANSWERED_OUTCOMES, Mark, Outcome, mark_answer, sum_marks
 from chalkline.attempts.models import Attempt
-from chalkline.attempts.service import load_answers, load_current_attempt
+from chalkline.attempts.schemas import SubmitRequest
+from chalkline.attempts.service import (
+    load_answers,
+    load_current_attempt,
+    serialize_state,
+    submit_attempt,
+)
 from chalkline.core.access import Actor, Role
 from chalkline.core.database import db
 from chalkline.core.errors import ConflictError
@@ -16,7 +22,13 @@ from chalkline.exams.paper import Paper, PaperQuestion, load_paper
 from chalkline.exams.schemas import ExamSummary
 from chalkline.members.models import Member
 from chalkline.results.release import release_exam_if_due
-from chalkline.results.schemas import AttemptResult, BatchStanding, ResultQuestion, SubjectScore
+from chalkline.results.schemas import (
+    AttemptResult,
+    BatchStanding,
+    ResultQuestion,
+    SubjectScore,
+    SubmitResult,
+)
 
 SELECT_BATCH_STANDING = select(
     (func.count().filter(Attempt.score > bindparam("score")) + 1).label("rank"),
@@ -38,8 +50,20 @@ class MarkedQuestion(NamedTuple):
     mark: Mark
 
 
+def submit_for_result(actor: Actor, attempt_id: UUID, body: SubmitRequest) -> SubmitResult:
+    attempt, rejected_sequences = submit_attempt(actor, attempt_id, body)
+    return SubmitResult(
+        **dict(serialize_state(attempt)),
+        rejected_sequences=rejected_sequences,
+        result=None if attempt.score is None else build_result(actor, attempt),
+    )
+
+
 def get_result(actor: Actor, attempt_id: UUID) -> AttemptResult:
-    attempt = load_current_attempt(actor, attempt_id)
+    return build_result(actor, load_current_attempt(actor, attempt_id))
+
+
+def build_result(actor: Actor, attempt: Attempt) -> AttemptResult:
     if attempt.score is None:
         raise ConflictError("attempt_not_graded", f"Attempt has no result: status={attempt.status}")
     exam = attempt.exam
@@ -97,7 +121,8 @@ def get_batch_standing(attempt: Attempt) -> BatchStanding:
         "batch_id": first_attempt.batch_id,
         "score": first_attempt.score,
     }
-    return BatchStanding.model_validate(db.session.execute(SELECT_BATCH_STANDING, parameters).one())
+    standing = db.session.connection().execute(SELECT_BATCH_STANDING, parameters).one()
+    return BatchStanding.model_validate(standing)
 
 
 def sum_scores_by_subject(marked: Sequence[MarkedQuestion]) -> list[SubjectScore]:

@@ -85,6 +85,13 @@ test('the submit confirmation gives the counts', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the result opens without a second request', async () => {
+  const { server } = await renderPlayer({ deadline: getTimeAfter(0.1) });
+  await advanceTime(7000);
+  expect(await screen.findByText('Accuracy')).toBeOnTheScreen();
+  expect(server.listCalls('get /attempts/{id}/result')).toEqual([]);
+});
+
 test('offline at zero, the player says that it is waiting to send', async () => {
   const { server } = await renderPlayer({ deadline: getTimeAfter(0.1) });
   act(() => server.isReachable.setState(false));

@@ -1,6 +1,6 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { matchQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useAttemptSession } from '../../../api/attempts';
+import { getResultKey, useAttemptSession } from '../../../api/attempts';
 import { Header, QueryPlaceholder, Screen, ScrollBody } from '../../../components';
 import { useStore } from '../../../hooks/useStore';
 import type { AttemptSession } from '../../../modules/answerQueue/AttemptSession';
@@ -23,7 +23,11 @@ function Player({ session, navigation }: PlayerProps) {
 
   useEffect(() => {
     if (phase === 'graded') {
-      queryClient.invalidateQueries({ refetchType: 'none' });
+      queryClient.invalidateQueries({
+        // The submit's response has just cached this result.
+        predicate: query => !matchQuery({ queryKey: getResultKey(session.id) }, query),
+        refetchType: 'none',
+      });
       navigation.replace('Result', { attemptId: session.id });
     }
   }, [phase, navigation, queryClient, session]);

@@ -26,7 +26,7 @@ export function SubmittingView({ session, state }: PlayerViewProps) {
             <EmptyState
               icon={CloudUpload}
               title="Submitting your test"
-              message="This only takes a moment."
+              message="Keep the app open. When many students finish together, this can take half a minute."
             />
             <ActivityIndicator aria-label="Submitting" color={colors.primary} />
           </>
