@@ -35,3 +35,9 @@ def post_worker_init(worker: Any) -> None:
     # listener. With reuse_port it has its own, where a burst would wait until the phones time out.
     worker.cfg.set("workers", 1)
     configure_garbage_collector()
+
+
+def post_request(worker: Any, request: Any, _environ: object, _response: object) -> None:
+    # After a shutdown interrupts a WebSocket, gunicorn would read it for another HTTP request.
+    if not worker.alive:
+        request.force_close()

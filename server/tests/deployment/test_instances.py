@@ -15,7 +15,7 @@ import socketio
 import websocket
 from sqlalchemy import select, text
 
-from benchmarks.harness.deployment import build_environment, find_free_port
+from benchmarks.harness.deployment import build_environment, find_free_port, list_process_tree
 from chalkline.attempts.models import Attempt
 from chalkline.core.database import db
 from chalkline.core.limits import MAX_SOCKET_MESSAGE_BYTES
@@ -80,6 +80,13 @@ def student_socket(instances, student):
     client.disconnect()
 
 
+def open_websocket(instance):
+    url = instance.url.replace("http", "ws") + "/socket.io/?EIO=4&transport=websocket"
+    connection = websocket.create_connection(url, timeout=15)
+    connection.recv()
+    return connection
+
+
 def send_request(instance, client, method, path, **body):
     headers = {"Authorization": f"Bearer {client.token}"}
     return requests.request(
@@ -110,9 +117,7 @@ def test_oversized_socket_message_closes_the_connection(student_socket):
 
 
 def test_oversized_socket_message_is_refused_before_it_ends(instances):
-    url = instances[0].url.replace("http", "ws") + "/socket.io/?EIO=4&transport=websocket"
-    with closing(websocket.create_connection(url, timeout=15)) as connection:
-        connection.recv()
+    with closing(open_websocket(instances[0])) as connection:
         fragment = "x" * (MAX_SOCKET_MESSAGE_BYTES + 1)
         connection.send_frame(
             websocket.ABNF.create_frame(fragment, websocket.ABNF.OPCODE_TEXT, fin=0)
@@ -138,6 +143,16 @@ def test_log_holds_no_token_or_code(instances, student):
     )
     log = instances[0].log_path.read_text()
     assert not any(secret in log for secret in (student.token, "918273"))
+
+
+def test_reload_closes_an_open_socket_without_an_error(tmp_path, request):
+    instance = start_instance(tmp_path / "log")
+    request.addfinalizer(lambda: stop_instance(instance))
+    _, worker = list_process_tree(instance.process.pid)
+    with closing(open_websocket(instance)):
+        instance.process.send_signal(signal.SIGHUP)
+        worker.wait(TIMEOUT_SECONDS)
+    assert "Traceback" not in instance.log_path.read_text()
 
 
 def test_shutdown_finishes_a_save_in_flight(student, attempt, tmp_path, request):
