@@ -49,6 +49,8 @@ def synchronize_recipients(exam: Exam) -> None:
                 is_exam_alert, IS_QUEUED, ~exists().where(is_same_member, is_recipient)
             )
         )
+        # NOT IN is evaluated once. NOT EXISTS can rescan the table for each row that is inserted.
+        alerted_ids = select(Alert.member_id).where(is_exam_alert)
         missing_alerts = select(
             func.gen_random_uuid().label("id"),
             literal(exam.id).label("exam_id"),
@@ -57,7 +59,7 @@ def synchronize_recipients(exam: Exam) -> None:
             literal(exam.opens_at).label("opens_at"),
             literal(send_at).label("send_at"),
             literal(send_at).label("due_at"),
-        ).where(is_recipient, ~exists().where(is_same_member, is_exam_alert))
+        ).where(is_recipient, Member.id.not_in(alerted_ids))
         db.session.execute(
             insert(Alert)
             .from_select(missing_alerts.selected_columns.keys(), missing_alerts)
