@@ -15,6 +15,12 @@ test('a busy server gets at least 2 seconds', () => {
   expect(calculateRetryDelay(0, BUSY_ERROR)).toBeGreaterThanOrEqual(2000);
 });
 
+test('the longest delay for a busy server doubles up to a minute', () => {
+  jest.spyOn(Math, 'random').mockReturnValue(1);
+  const delaysMs = [0, 1, 2, 30].map(count => calculateRetryDelay(count, BUSY_ERROR));
+  expect(delaysMs).toEqual([10_000, 20_000, 40_000, 60_000]);
+});
+
 test('a 503 is retried 8 times', () => {
   expect([7, 8].map(count => shouldRetryUnavailable(count, BUSY_ERROR))).toEqual([true, false]);
 });

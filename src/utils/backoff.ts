@@ -3,7 +3,8 @@ import { ApiError, hasErrorCode } from '../services/errors';
 const BASE_DELAY_MS = 500;
 const MAX_DELAY_MS = 8000;
 const MIN_BUSY_DELAY_MS = 2000;
-const MAX_BUSY_DELAY_MS = 15_000;
+const BASE_BUSY_DELAY_MS = 10_000;
+const MAX_BUSY_DELAY_MS = 60_000;
 const MAX_UNAVAILABLE_RETRY_COUNT = 8;
 
 function getRandomNumber(minimum: number, maximum: number): number {
@@ -14,7 +15,8 @@ function getRandomNumber(minimum: number, maximum: number): number {
 export function calculateRetryDelay(failureCount: number, error?: unknown): number {
   // Quick retries from thousands of phones would keep a busy server occupied with refusing them.
   if (hasErrorCode(error, 'server_busy')) {
-    return getRandomNumber(MIN_BUSY_DELAY_MS, MAX_BUSY_DELAY_MS);
+    const busyDelayMs = Math.min(BASE_BUSY_DELAY_MS * 2 ** failureCount, MAX_BUSY_DELAY_MS);
+    return getRandomNumber(MIN_BUSY_DELAY_MS, busyDelayMs);
   }
   const delayMs = Math.min(BASE_DELAY_MS * 2 ** failureCount, MAX_DELAY_MS);
   return getRandomNumber(delayMs / 2, delayMs);

@@ -82,8 +82,8 @@ def configure_database(app: Flask, settings: Settings) -> None:
         "url": settings.sqlalchemy_url,
         "pool_size": settings.database_pool_size,
         "max_overflow": 0,
-        # Well below the app's request timeout, so that no work is done for a phone that gave up.
-        "pool_timeout": 5,
+        # Below the app's request timeout, so that no work is done for a request that timed out.
+        "pool_timeout": 10,
         "hide_parameters": True,
         "connect_args": {"connect_timeout": 5, "options": CONNECTION_OPTIONS},
     }

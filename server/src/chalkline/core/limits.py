@@ -1,18 +1,27 @@
 """Limits on request size, request rate and concurrency."""
 
-from contextlib import ExitStack
+import logging
+import re
+from collections.abc import Iterable
+from dataclasses import dataclass
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
-from flask import Flask, g, request
+from flask import Flask
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
+from werkzeug.wsgi import get_content_length
 
 from chalkline.config import Settings
 from chalkline.core.access import get_actor
+from chalkline.core.error_responses import create_error_response
 from chalkline.core.errors import UnavailableError
+
+logger = logging.getLogger(__name__)
 
 MEBIBYTE = 1024 * 1024
 MAX_BODY_BYTES = 2 * MEBIBYTE
 MAX_SOCKET_MESSAGE_BYTES = 256 * 1024
+ANSWERS_PATH_PATTERN = re.compile(r"/attempts/[^/]+/answers")
 EMPTY_ANSWER_BATCH_BYTES = len('{"answers": []}')
 
 limiter = Limiter(key_func=get_remote_address)
@@ -45,10 +54,27 @@ class ConcurrencyLimit:
         self.active_count -= 1
 
 
-def is_saving_answers() -> bool:
-    """At the deadline every phone sends a batch, and the empty ones must not delay the others."""
-    is_empty = (request.content_length or 0) <= EMPTY_ANSWER_BATCH_BYTES
-    return request.endpoint == "attempts.save_answers" and not is_empty
+def is_saving_answers(environ: WSGIEnvironment) -> bool:
+    """A phone sends an empty batch to fetch its state, and that must not delay other answers."""
+    has_answers = (get_content_length(environ) or 0) > EMPTY_ANSWER_BATCH_BYTES
+    return has_answers and bool(ANSWERS_PATH_PATTERN.fullmatch(environ["PATH_INFO"]))
+
+
+@dataclass(frozen=True)
+class LoadSheddingMiddleware:
+    """Refuses requests before Flask, in which a refusal would cost as much as saving an answer."""
+
+    wsgi_app: WSGIApplication
+    request_limit: ConcurrencyLimit
+    priority_limit: ConcurrencyLimit
+
+    def __call__(self, environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        try:
+            with self.priority_limit if is_saving_answers(environ) else self.request_limit:
+                return self.wsgi_app(environ, start_response)
+        except UnavailableError as error:
+            logger.warning("Request refused: code=%s", error.code)
+            return create_error_response(error)(environ, start_response)
 
 
 def configure_limits(app: Flask, settings: Settings) -> None:
@@ -66,13 +92,4 @@ def configure_limits(app: Flask, settings: Settings) -> None:
         RATELIMIT_SWALLOW_ERRORS=True,
     )
     limiter.init_app(app)
-
-    @app.before_request
-    def acquire_request_slot() -> None:
-        g.request_slot = ExitStack()
-        g.request_slot.enter_context(priority_limit if is_saving_answers() else request_limit)
-
-    @app.teardown_request
-    def release_request_slot(_error: BaseException | None) -> None:
-        if request_slot := g.pop("request_slot", None):
-            request_slot.close()
+    app.wsgi_app = LoadSheddingMiddleware(app.wsgi_app, request_limit, priority_limit)  # type: ignore[method-assign]
