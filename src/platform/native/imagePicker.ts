@@ -1,5 +1,5 @@
-import { PermissionsAndroid, Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { VisionCamera } from 'react-native-vision-camera';
 import { AppError } from '../../services/errors';
 import type { ImagePicker } from '../imagePicker';
 
@@ -13,12 +13,9 @@ const PICKER_OPTIONS = {
 } as const;
 
 async function takePhoto() {
-  // The picker does not ask by itself when the manifest declares the CAMERA permission.
-  if (Platform.OS === 'android') {
-    const status = await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.CAMERA);
-    if (status !== PermissionsAndroid.RESULTS.GRANTED) {
-      throw new AppError('camera_permission_denied', `Camera permission refused: status=${status}`);
-    }
+  // The picker never requests the permission on Android, and never reports a refusal on iOS.
+  if (!(await VisionCamera.requestCameraPermission())) {
+    throw new AppError('camera_permission_denied', 'The camera permission was denied');
   }
   return launchCamera(PICKER_OPTIONS);
 }
@@ -28,7 +25,7 @@ export const imagePicker: ImagePicker = {
     const response = await (source === 'camera' ? takePhoto() : launchImageLibrary(PICKER_OPTIONS));
     if (response.errorCode) {
       throw new AppError(
-        response.errorCode === 'permission' ? 'camera_permission_denied' : 'camera_unavailable',
+        source === 'camera' ? 'camera_unavailable' : 'invalid_image',
         `Image picker failed: errorCode=${response.errorCode}, message=${response.errorMessage}`,
       );
     }

@@ -31,9 +31,10 @@ function mockSettings(settings: Partial<NotificationSettings>) {
   library.getNotificationSettings.mockResolvedValueOnce(settings as NotificationSettings);
 }
 
-function mockLaunchPress() {
+function mockLaunchPress(os: 'android' | 'ios') {
+  jest.replaceProperty(Platform, 'OS', os);
   const pressAction = { id: 'default' };
-  library.getInitialNotification.mockResolvedValueOnce({ notification, pressAction });
+  library.getInitialNotification.mockResolvedValue({ notification, pressAction });
 }
 
 function emitBackgroundEvent(type: EventType) {
@@ -46,6 +47,8 @@ async function subscribeListener(notifier = createNotifier()) {
   await jest.advanceTimersByTimeAsync(0);
   return listener;
 }
+
+afterEach(() => library.getInitialNotification.mockReset());
 
 test('a notification has a channel, an icon and a press action', async () => {
   await createNotifier().displayNotification(notification);
@@ -96,13 +99,20 @@ test.each([
   expect(listener).toHaveBeenCalledTimes(expectedCount);
 });
 
-test('the press that launched the app is reported', async () => {
-  mockLaunchPress();
+test('the press that launched the Android app is reported', async () => {
+  mockLaunchPress('android');
   expect(await subscribeListener()).toHaveBeenCalledWith(notification.data);
 });
 
-test('a launch press that was also an event is reported once', async () => {
-  mockLaunchPress();
+test('an iOS launch press whose event arrives late is reported once', async () => {
+  mockLaunchPress('ios');
+  const listener = await subscribeListener();
+  await emitBackgroundEvent(EventType.PRESS);
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('an Android launch press that was also an event is reported once', async () => {
+  mockLaunchPress('android');
   const notifier = createNotifier();
   await emitBackgroundEvent(EventType.PRESS);
   expect(await subscribeListener(notifier)).toHaveBeenCalledTimes(1);

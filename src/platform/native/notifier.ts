@@ -32,6 +32,8 @@ async function buildNotification(notification: DeviceNotification): Promise<Noti
     body: escapeText(notification.body),
     android: {
       channelId: CHANNEL.id,
+      // Android 7 has no channels, and reads the importance from the notification.
+      importance: CHANNEL.importance,
       smallIcon: 'ic_notification',
       color: colors.primary,
       // Without a press action, a tap does not open the app.
@@ -63,7 +65,8 @@ export function createNotifier(): Notifier {
   }
 
   async function readLaunchPress() {
-    const launch = await notifee.getInitialNotification();
+    // iOS reports the launch press as an event, a second after this lookup would also report it.
+    const launch = Platform.OS === 'android' ? await notifee.getInitialNotification() : null;
     // The same press may also have arrived as an event.
     pendingPress ??= launch?.notification;
   }
