@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const preset = require('@react-native/jest-preset');
 
 // These packages ship ES modules or JSX, so Babel must transform them.
@@ -17,6 +18,8 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   fakeTimers: { enableGlobally: true, now: Date.parse('2030-01-15T10:00:00+05:30') },
   clearMocks: true,
+  // The default on two cores is one worker.
+  maxWorkers: Math.min(availableParallelism(), 4),
   // The first render in a file loads and transforms the app.
   testTimeout: 120_000,
 };

@@ -25,7 +25,12 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--use-fake-device-for-media-stream', '--autoplay-policy=no-user-gesture-required'],
+      args: [
+        '--autoplay-policy=no-user-gesture-required',
+        // An emulated GPU uses more CPU than software compositing.
+        '--disable-gpu',
+        '--use-fake-device-for-media-stream',
+      ],
     },
   },
   // The same processes as `npm run dev`, on other ports and a database of their own.

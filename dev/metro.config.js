@@ -15,7 +15,12 @@ module.exports = mergeConfig(appConfig, {
   },
   transformer: { assetRegistryPath: `${__dirname}/preview/assetRegistry` },
   server: {
-    enhanceMiddleware: metroMiddleware => (request, response, next) =>
-      servePreview(request, response, () => metroMiddleware(request, response, next)),
+    enhanceMiddleware: metroMiddleware => (request, response, next) => {
+      if (request.url.includes('platform=web')) {
+        // Turns off compression, which takes longer than sending the bundle over loopback.
+        response.setHeader('Cache-Control', 'no-store, no-transform');
+      }
+      servePreview(request, response, () => metroMiddleware(request, response, next));
+    },
   },
 });

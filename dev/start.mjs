@@ -26,7 +26,8 @@ const { result } = concurrently(
     },
     {
       name: 'metro',
-      command: `node node_modules/react-native/cli.js start --config dev/metro.config.js --port ${METRO_PORT} --no-interactive`,
+      // Metro caps --max-workers at the core count. Its default on two cores is one worker.
+      command: `node node_modules/react-native/cli.js start --config dev/metro.config.js --port ${METRO_PORT} --max-workers 4 --no-interactive`,
     },
   ],
   { killOthersOn: ['failure', 'success'], prefixColors: ['auto'] },

@@ -20,9 +20,8 @@ export default defineConfig({
       ...launchOptions,
       args: [
         ...launchOptions!.args!,
-        // A low frame rate, and no emulated GPU, keep a small machine from saturating.
+        // A low frame rate keeps video encoding from saturating two cores.
         '--use-fake-device-for-media-stream=fps=5',
-        '--disable-gpu',
         '--use-fake-ui-for-media-stream',
         '--allow-loopback-in-peer-connection',
       ],
