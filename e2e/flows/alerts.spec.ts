@@ -1,9 +1,8 @@
 import { listMessages } from '../support/api';
 import { expectText, pressButton } from '../support/controls';
+import { TASK_TIMEOUT } from '../support/environment';
 import { getTimeAfter, publishExam } from '../support/exams';
 import { expect, test } from '../support/fixtures';
-
-const TASK_TIMEOUT = { timeout: 30_000 };
 
 test('a test published inside its lead time is emailed, and the teacher sees that', async ({
   institute,

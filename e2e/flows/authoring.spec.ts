@@ -1,7 +1,6 @@
 import { signIn } from '../support/api';
 import {
   chooseFile,
-  confirmDialog,
   expectText,
   findField,
   pressButton,
@@ -9,7 +8,7 @@ import {
   selectTab,
 } from '../support/controls';
 import { signInDemoAccount } from '../support/demoAccounts';
-import { startExam, submitExam } from '../support/exams';
+import { saveAndPublishExam, startExam, submitExam } from '../support/exams';
 import { expect, test } from '../support/fixtures';
 import { createEmptyInstitute, generateEmail } from '../support/institute';
 
@@ -79,10 +78,7 @@ test('the demo teacher publishes a test that the demo student takes', async ({ o
   await pressButton(teacherPage, 'Select all 4');
   await expectText(teacherPage, '4 selected');
   await pressButton(teacherPage, 'Done');
-  await pressButton(teacherPage, 'Save draft');
-  await pressButton(teacherPage, 'Publish test');
-  await confirmDialog(teacherPage, 'Publish');
-  await expectText(teacherPage, 'Test published');
+  await saveAndPublishExam(teacherPage);
 
   const studentPage = await openPhone(await signInDemoAccount('student'));
   await startExam(studentPage, title);

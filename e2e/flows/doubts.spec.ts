@@ -1,10 +1,10 @@
 import { listMessages } from '../support/api';
 import { expectText, findField, pressButton, pressChoice } from '../support/controls';
 import { raiseDoubt, submitAttempt } from '../support/doubts';
+import { TASK_TIMEOUT } from '../support/environment';
 import { publishExam } from '../support/exams';
 import { expect, test } from '../support/fixtures';
 
-const DELIVERY_TIMEOUT = { timeout: 30_000 };
 const ANSWER = 'Red light is about 700 nm.';
 
 test('acceptance 8: one answer resolves three doubts and notifies their students', async ({
@@ -37,7 +37,7 @@ test('acceptance 8: one answer resolves three doubts and notifies their students
     await expectText(page, 'Answered');
     await expectText(page, ANSWER);
     await expect
-      .poll(() => listMessages(student.session.member.email!), DELIVERY_TIMEOUT)
+      .poll(() => listMessages(student.session.member.email!), TASK_TIMEOUT)
       .toContainEqual(expect.objectContaining({ body: expect.stringContaining(ANSWER) }));
   }
 });
@@ -62,7 +62,7 @@ test('a disputed key is regraded, and the student sees the new score', async ({
   await pressButton(teacherPage, 'Correct bank');
   await expectText(teacherPage, 'Key changed from A to C');
 
-  await expectText(page, '4 / 4', DELIVERY_TIMEOUT);
+  await expectText(page, '4 / 4', TASK_TIMEOUT);
   const bankQuestion = await institute.teacher.get(`/questions/${exam.questionIds[0]}`);
   expect(bankQuestion.correct).toEqual(['Blue']);
 });

@@ -19,10 +19,11 @@ test('the wide preview shows a sign-in code beside the phone', async ({ openPhon
 
 for (const { role, email } of demoAccounts) {
   test(`the fake API serves every tab of the ${role} role`, async ({ openPhone }) => {
-    const page = await openPhone();
-    // The other flows reduce motion, so only this one would catch a warning from an animation.
-    await page.emulateMedia({ reducedMotion: 'no-preference' });
-    await page.goto('/preview?api=fake');
+    const page = await openPhone(undefined, {
+      usesFakeApi: true,
+      // The other flows reduce motion, so only this one would catch a warning from an animation.
+      prepare: newPage => newPage.emulateMedia({ reducedMotion: 'no-preference' }),
+    });
     await findField(page, 'Email or phone number').fill(email);
     await pressButton(page, 'Send code');
     await findField(page, '6-digit code').fill('123456');

@@ -1,12 +1,13 @@
 import {
   chooseFile,
-  confirmDialog,
   expectText,
   findField,
   pressButton,
   pressChoice,
   selectTab,
 } from '../support/controls';
+import { TASK_TIMEOUT } from '../support/environment';
+import { saveAndPublishExam } from '../support/exams';
 import { expect, test } from '../support/fixtures';
 import { buildDemoPaper } from '../support/questionImports';
 
@@ -16,7 +17,7 @@ test('a PDF paper becomes a published test', async ({ institute, openPhone }) =>
   await pressButton(page, 'Import');
   await expectText(page, 'Physics');
   await chooseFile(page, () => pressButton(page, /^PDF paper/), await buildDemoPaper());
-  await expectText(page, /3 × 10⁸ m\/s/, { timeout: 30_000 });
+  await expectText(page, /3 × 10⁸ m\/s/, TASK_TIMEOUT);
 
   await pressButton(page, 'Paste answer key');
   await findField(page, 'Answer key').fill('2-A');
@@ -33,10 +34,7 @@ test('a PDF paper becomes a published test', async ({ institute, openPhone }) =>
   await pressButton(page, 'Batches: Choose');
   await pressChoice(page, 'Batch A');
   await pressButton(page, 'Done');
-  await pressButton(page, 'Save draft');
-  await pressButton(page, 'Publish test');
-  await confirmDialog(page, 'Publish');
-  await expectText(page, 'Test published');
+  await saveAndPublishExam(page);
 
   const [exam] = (await institute.teacher.get('/exams')).items;
   const student = await institute.createStudent();

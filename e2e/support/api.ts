@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import type { Schemas } from '../../src/api/types';
 import { API_URL } from './environment';
 
-async function sendRequest(method: string, path: string, body?: object, token?: string) {
+export async function sendRequest(method: string, path: string, body?: object, token?: string) {
   const isForm = body instanceof FormData;
   const response = await fetch(API_URL + path, {
     method,

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import type { Schemas } from '../../src/api/types';
 import type { Account } from './api';
-import { confirmDialog, pressButton, selectTab } from './controls';
+import { confirmDialog, expectText, pressButton, selectTab } from './controls';
 import type { Institute } from './institute';
 
 export function getTimeAfter(seconds: number): string {
@@ -39,6 +39,14 @@ export async function fetchLatestAttempt(
 ): Promise<Schemas['AttemptResponse']> {
   const { attempts } = await student.get(`/exams/assigned/${examId}`);
   return student.get(`/attempts/${attempts[0].id}`);
+}
+
+/** Starts in the exam builder, with its form filled in. */
+export async function saveAndPublishExam(page: Page) {
+  await pressButton(page, 'Save draft');
+  await pressButton(page, 'Publish test');
+  await confirmDialog(page, 'Publish');
+  await expectText(page, 'Test published');
 }
 
 export async function startExam(page: Page, title = 'Unit test') {

@@ -7,6 +7,7 @@ export interface PhoneOptions {
   screen?: string;
   params?: object;
   permissions?: string[];
+  usesFakeApi?: boolean;
   /** Runs before the app loads. */
   prepare?(page: Page): Promise<unknown>;
 }
@@ -33,6 +34,14 @@ async function storeSession(page: Page, { session }: Account) {
   );
 }
 
+function buildPreviewPath({ screen, params = {}, usesFakeApi }: PhoneOptions): string {
+  const query = new URLSearchParams({
+    ...(screen && { screen, params: JSON.stringify(params) }),
+    ...(usesFakeApi && { api: 'fake' }),
+  });
+  return `/preview?${query}`;
+}
+
 /** A test fails if the app logs a warning or an error. */
 export const test = base.extend<Fixtures>({
   institute: async ({}, provide) => provide(await createInstitute()),
@@ -41,10 +50,10 @@ export const test = base.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const consoleProblems: string[] = [];
 
-    await provide(async (account, { screen, params = {}, permissions, prepare } = {}) => {
+    await provide(async (account, options = {}) => {
       const context = await browser.newContext({
         ...PHONE_OPTIONS,
-        permissions,
+        permissions: options.permissions,
         reducedMotion: 'reduce',
       });
       contexts.push(context);
@@ -61,12 +70,8 @@ export const test = base.extend<Fixtures>({
       if (account) {
         await storeSession(page, account);
       }
-      await prepare?.(page);
-      await page.goto(
-        screen
-          ? `/preview?${new URLSearchParams({ screen, params: JSON.stringify(params) })}`
-          : '/preview',
-      );
+      await options.prepare?.(page);
+      await page.goto(buildPreviewPath(options));
       return page;
     });
 

@@ -1,8 +1,6 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { promisify } from 'node:util';
 import type { Schemas } from '../../src/api/types';
-import { signIn, type Account } from './api';
+import { sendRequest, signIn, type Account } from './api';
 
 export function generateEmail(): string {
   return `${randomUUID().slice(0, 13)}@example.com`;
@@ -10,17 +8,13 @@ export function generateEmail(): string {
 
 /** Creates an institute with nothing in it, and returns its manager. */
 export async function createEmptyInstitute(name = 'Hillview School'): Promise<Account> {
-  const contact = generateEmail();
-  const options = '--timezone Asia/Kolkata --currency INR --country IN --manager-name Meera';
-  await promisify(execFile)(
-    process.execPath,
-    [
-      ...`scripts/python.mjs -m flask --app dev.wsgi create-institute ${options}`.split(' '),
-      ...['--name', name, '--manager-contact', contact],
-    ],
-    { env: { ...process.env, DATABASE_SUFFIX: '_e2e' } },
-  );
-  return signIn(contact);
+  const managerContact = generateEmail();
+  await sendRequest('POST', '/dev/institutes', {
+    institute: { name, timezone: 'Asia/Kolkata', currency: 'INR', country: 'IN' },
+    managerName: 'Meera',
+    managerContact,
+  });
+  return signIn(managerContact);
 }
 
 /** Creates an institute with one teacher, classroom, batch and subject, and no students. */

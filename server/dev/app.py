@@ -9,7 +9,7 @@ from chalkline.app import Services, create_app
 from chalkline.config import Settings
 from chalkline.core.realtime import RedisSocketManager
 from chalkline.live_classes.janus import JanusMediaServer
-from dev import card_processor, outbox
+from dev import card_processor, institutes, outbox
 from dev.media_server import FakeMediaServer
 
 
@@ -36,7 +36,7 @@ def create_dev_app(settings: Settings, services: Services) -> OpenAPI:
     app = create_app(settings, services, socket_origins=list_dev_origins())
     app.extensions["outbox"] = outbox.Outbox(settings)
     # register_blueprint, unlike register_api, keeps a route out of the OpenAPI document.
-    app.register_blueprint(outbox.router.blueprint)
-    app.register_blueprint(card_processor.router.blueprint)
+    for router in (card_processor.router, institutes.router, outbox.router):
+        app.register_blueprint(router.blueprint)
     CORS(app, origins=list_dev_origins(), expose_headers="*", max_age=3600)
     return app
