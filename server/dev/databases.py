@@ -24,6 +24,13 @@ def create_database_if_missing(settings: Settings) -> None:
             connection.execute(statement.format(sql.Identifier(name)))
 
 
+def disable_synchronous_commit(settings: Settings) -> None:
+    """Let commits return before the disk flush. A PostgreSQL crash can then lose the last ones."""
+    name = sql.Identifier(str(settings.sqlalchemy_url.database))
+    with connect_to_server(settings) as connection:
+        connection.execute(sql.SQL("ALTER DATABASE {} SET synchronous_commit = off").format(name))
+
+
 def delete_redis_keys(settings: Settings) -> None:
     with redis.Redis.from_url(settings.redis_url) as client:
         for pattern in (f"{settings.redis_prefix}*", f"LIMITS:*/{settings.redis_prefix}*"):

@@ -5,7 +5,8 @@ import pytest
 import time_machine
 from hypothesis import settings as hypothesis_settings
 
-from dev.databases import reset_storage
+from chalkline.core.garbage_collection import configure_garbage_collector
+from dev.databases import disable_synchronous_commit, reset_storage
 from tests.support.app import START_TIME, app, delete_all_data, run_in_app, services, settings
 from tests.support.exams import AttemptClient, publish_exam
 from tests.support.institutes import InstituteFixture
@@ -14,9 +15,14 @@ hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, 
 hypothesis_settings.load_profile("seeded")
 
 
+def pytest_collection_finish():
+    configure_garbage_collector()
+
+
 @pytest.fixture(scope="session")
 def migrated_database():
     reset_storage(settings)
+    disable_synchronous_commit(settings)
     run_in_app(flask_migrate.upgrade)
 
 
