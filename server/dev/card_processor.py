@@ -40,7 +40,7 @@ PAGE_TEMPLATE = """<!doctype html>
 {% endif %}
 """
 
-# The checkout travels in its URL, so the processor keeps no state.
+# The checkout is encoded in its URL, so the processor keeps no state.
 checkout_serializer = URLSafeSerializer(SIGNING_KEY)
 router = Router("card_processor")
 

@@ -41,7 +41,7 @@ LECTURE_DOUBTS = (
 )
 
 
-def raise_doubts(students: list[Actor], texts: tuple[str, ...], **fields: Any) -> None:
+def create_doubts(students: list[Actor], texts: tuple[str, ...], **fields: Any) -> None:
     for index, (student, text) in enumerate(zip(students, texts, strict=False)):
         with time_machine.travel(timedelta(hours=-3 - 2 * index)):
             create_doubt(student, DoubtCreate(text=text, **fields))
@@ -65,21 +65,21 @@ def seed_question_doubts(demo: DemoInstitute, classmates: list[Actor]) -> None:
     ).one()
     answered_id, open_id, *_ = [item for item in exam.question_ids[::9] if item != miskeyed.id]
 
-    raise_doubts([demo.student, classmates[0]], METHOD_DOUBTS, question_id=answered_id)
+    create_doubts([demo.student, classmates[0]], METHOD_DOUBTS, question_id=answered_id)
     text = "Write down what is given and what is asked first. Only one relation links the two."
     answer_group(demo.teacher, DoubtAnswerCreate(question_id=answered_id, text=text))
-    raise_doubts(classmates[5:], METHOD_DOUBTS, question_id=open_id)
+    create_doubts(classmates[5:], METHOD_DOUBTS, question_id=open_id)
 
     disputing_ids = list_students_with_bank_key(exam, miskeyed)
     students = [demo.student, *(item for item in classmates if item.member_id in disputing_ids)]
-    raise_doubts(students, KEY_DISPUTES, question_id=miskeyed.id, disputes_key=True)
+    create_doubts(students, KEY_DISPUTES, question_id=miskeyed.id, disputes_key=True)
 
 
 def seed_content_doubts(demo: DemoInstitute, classmates: list[Actor]) -> None:
     content = db.session.scalars(
         select_visible_content(demo.student).where(Content.title == "Torque and equilibrium")
     ).one()
-    raise_doubts([demo.student, classmates[1]], LECTURE_DOUBTS, content_id=content.id)
+    create_doubts([demo.student, classmates[1]], LECTURE_DOUBTS, content_id=content.id)
     slide = draw_slide("Physics", ["Any pivot works", "when the net force is zero"], "#1A2151")
     video = BytesIO(encode_video([slide], seconds_per_slide=20))
     answer = DoubtAnswerCreate(

@@ -9,7 +9,7 @@ from pathlib import Path
 import av
 from PIL import Image, ImageDraw, ImageFont
 
-from dev.demo.figures import ACCENT
+from dev.demo.figures import ACCENT_COLOR
 
 FONT_DIRECTORY = Path(__file__).parents[3] / "assets" / "fonts"
 SLIDE_WIDTH, SLIDE_HEIGHT = 640, 360
@@ -29,7 +29,7 @@ def draw_slide(caption: str, lines: list[str], background: str) -> Image.Image:
     canvas.ellipse([(450, -110), (770, 210)], outline=(255, 255, 255, 20), width=40)
     canvas.text((44, 40), caption.upper(), "#DFFFA0", load_font("SemiBold", 20))
     canvas.text((44, 76), heading, "white", load_font("Bold", 46))
-    canvas.rounded_rectangle([(44, 146), (124, 152)], 3, ACCENT)
+    canvas.rounded_rectangle([(44, 146), (124, 152)], 3, ACCENT_COLOR)
     for index, point in enumerate(points):
         canvas.text((44, 184 + 44 * index), point, "white", load_font("Regular", 26))
     return slide

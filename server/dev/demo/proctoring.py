@@ -1,4 +1,4 @@
-"""Students who are writing the open proctored exam, so that its monitor has something to show."""
+"""Attempts and proctor events of the open proctored exam, for its live monitor."""
 
 from dataclasses import replace
 from datetime import timedelta
@@ -29,14 +29,13 @@ from chalkline.questions.models import Question
 from dev.demo.exams import choose_values
 from dev.demo.people import DemoInstitute
 
-# By the student's index in the batch.
-EVENT_TYPES = {
+EVENT_TYPES_BY_STUDENT_INDEX = {
     0: [ProctorEventType.APP_BACKGROUND] * 3,
     1: [ProctorEventType.MULTIPLE_FACES],
     2: [ProctorEventType.OFFLINE],
 }
-STARTED_COUNT = 17
-WRITING_COUNT = 14
+ATTEMPT_COUNT = 17
+UNSUBMITTED_ATTEMPT_COUNT = 14
 
 
 def store_portrait(student: Actor, face_count: int = 1) -> str:
@@ -76,7 +75,7 @@ def seed_running_exam(demo: DemoInstitute) -> None:
     exam = db.session.scalars(
         select(Exam).where(Exam.proctored, build_status_condition(ExamStatus.OPEN))
     ).one()
-    students = demo.students_by_batch_id[demo.batches[0].id][:STARTED_COUNT]
+    students = demo.students_by_batch_id[demo.batches[0].id][:ATTEMPT_COUNT]
     for index, student in enumerate(map(sign_in_student, students)):
         started_at = max(exam.opens_at, get_current_time() - timedelta(minutes=4 + index % 9))
         with time_machine.travel(started_at.timestamp()):
@@ -84,7 +83,7 @@ def seed_running_exam(demo: DemoInstitute) -> None:
             attempt = start_attempt(student, body)
         answer_questions(student, attempt, question_count=6 + index * 7 % 19)
 
-        event_types = EVENT_TYPES.get(index, [])
+        event_types = EVENT_TYPES_BY_STUDENT_INDEX.get(index, [])
         for event_type in event_types:
             event = ProctorEventInput(type=event_type, at=get_current_time(), sequence=2)
             if event_type is ProctorEventType.MULTIPLE_FACES:
@@ -92,5 +91,5 @@ def seed_running_exam(demo: DemoInstitute) -> None:
             record_event(student, attempt.id, event)
         if ProctorEventType.OFFLINE not in event_types:
             record_connection(student, socket_id="demo")
-        if index >= WRITING_COUNT:
+        if index >= UNSUBMITTED_ATTEMPT_COUNT:
             submit_attempt(student, attempt.id, SubmitRequest())

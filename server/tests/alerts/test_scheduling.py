@@ -140,7 +140,7 @@ def test_students_of_a_removed_batch_receive_the_change_event(institute, teacher
 
 
 def test_teacher_sees_only_the_alerts_of_their_batches(institute, manager, teacher, student, exam):
-    other_batch_id = institute.create_batch("B", classroomId=institute.create_classroom("Room 2"))
+    other_batch_id = institute.create_batch_in_other_classroom()
     institute.create_student(batchIds=[other_batch_id])
     update_exam(manager, exam, batchIds=[institute.batch_id, other_batch_id])
     assert [alert["memberId"] for alert in list_alerts(teacher, exam)] == [student.id]

@@ -11,6 +11,7 @@ from tests.support.analysis import (
     publish_questions,
     regrade_question,
 )
+from tests.support.client import read_json
 from tests.support.exams import AttemptClient, complete_attempt, create_question, publish_exam
 
 MARKS_BY_LETTER = {"A": 4, "B": -1, "C": -1, "-": 0}
@@ -22,11 +23,11 @@ def analyze_sheets(institute, *answer_sheets):
     return get_analysis(institute.teacher, exam)
 
 
-def list_figures(analysis, name):
+def list_statistics(analysis, name):
     return [question[name] for question in analysis["questions"]]
 
 
-def test_figures_match_those_calculated_from_the_full_mark_matrix(institute):
+def test_statistics_match_those_calculated_from_the_full_mark_matrix(institute):
     generator = Random(3)
     # A short sheet leaves its last questions without answer rows.
     sheets = ["".join(generator.choices("AAABC-", k=length)) for length in [5] * 9 + [3, 2, 0]]
@@ -43,8 +44,8 @@ def test_figures_match_those_calculated_from_the_full_mark_matrix(institute):
     assert analysis["mean"] == pytest.approx(statistics.mean(totals), abs=0.005)
     assert analysis["median"] == statistics.median(totals)
     assert analysis["alpha"] == pytest.approx(5 / 4 * (1 - variance_ratio))
-    assert list_figures(analysis, "discrimination") == pytest.approx(expected_discriminations)
-    assert list_figures(analysis, "facility") == pytest.approx(
+    assert list_statistics(analysis, "discrimination") == pytest.approx(expected_discriminations)
+    assert list_statistics(analysis, "facility") == pytest.approx(
         [statistics.mean(column) / 4 for column in columns]
     )
 
@@ -57,19 +58,21 @@ def test_alpha_is_not_clamped(institute):
 def test_one_student_has_a_facility_but_no_variance(institute):
     analysis = analyze_sheets(institute, "AB")
     assert (analysis["mean"], analysis["median"], analysis["alpha"]) == (3, 3, None)
-    assert list_figures(analysis, "facility") == [1, -0.25]
-    assert list_figures(analysis, "discrimination") == [None, None]
+    assert list_statistics(analysis, "facility") == [1, -0.25]
+    assert list_statistics(analysis, "discrimination") == [None, None]
 
 
 def test_equal_scores_have_no_alpha(institute):
     analysis = analyze_sheets(institute, "ABA", "BAA")
     assert analysis["alpha"] is None
-    assert list_figures(analysis, "discrimination") == [-1, -1, None]
+    assert list_statistics(analysis, "discrimination") == [-1, -1, None]
 
 
-def test_exam_without_attempts_has_no_figures(teacher, exam):
+def test_exam_without_attempts_has_no_statistics(teacher, exam):
     analysis = get_analysis(teacher, exam)
-    assert [analysis["mean"], analysis["alpha"], *list_figures(analysis, "facility")] == [None] * 3
+    assert [analysis["mean"], analysis["alpha"], *list_statistics(analysis, "facility")] == [
+        None
+    ] * 3
 
 
 def test_rounded_thirds_do_not_produce_a_discrimination(institute, teacher):
@@ -77,7 +80,7 @@ def test_rounded_thirds_do_not_produce_a_discrimination(institute, teacher):
     exam = publish_exam(institute, [question])
     for values in ("A", "AB", "ABC"):
         complete_attempt(institute.create_student(), exam, list(values))
-    assert list_figures(get_analysis(teacher, exam), "discrimination") == [None]
+    assert list_statistics(get_analysis(teacher, exam), "discrimination") == [None]
 
 
 def test_dropped_question_is_excluded_from_alpha(institute, teacher):
@@ -93,7 +96,7 @@ def test_unfinished_and_absent_students_count_only_in_attendance(institute, teac
     institute.create_student()
     analysis = get_analysis(teacher, exam)
     assert analysis["attendance"] == {"submittedCount": 2, "unfinishedCount": 1, "absentCount": 1}
-    assert (analysis["mean"], list_figures(analysis, "facility")) == (2, [0.5])
+    assert (analysis["mean"], list_statistics(analysis, "facility")) == (2, [0.5])
 
 
 def test_later_attempts_are_excluded(institute, teacher, student):
@@ -103,14 +106,19 @@ def test_later_attempts_are_excluded(institute, teacher, student):
     assert get_analysis(teacher, exam)["mean"] == -1
 
 
+def test_teacher_cannot_rank_a_batch_of_another_classroom(institute, teacher, manager, exam):
+    batch_id = institute.create_batch_in_other_classroom()
+    read_json(manager.patch(f"/exams/{exam['id']}", batchIds=[institute.batch_id, batch_id]))
+    assert teacher.get(f"/exams/{exam['id']}/ranks", batchId=batch_id).status_code == 404
+
+
 def test_teacher_analyzes_only_their_own_batches(institute, teacher, manager):
-    batch_id = institute.create_batch("B", classroomId=institute.create_classroom("Room 2"))
+    batch_id = institute.create_batch_in_other_classroom()
     exam = publish_exam(institute)
     manager.patch(f"/exams/{exam['id']}", batchIds=[institute.batch_id, batch_id])
     complete_attempts(institute, exam, "A")
     complete_attempt(institute.create_student(batchIds=[batch_id]), exam, ["B"])
     assert [get_analysis(member, exam)["mean"] for member in (teacher, manager)] == [4, 1.5]
-    assert teacher.get(f"/exams/{exam['id']}/ranks", batchId=batch_id).status_code == 404
 
 
 def test_each_option_and_blanks_are_counted(institute):
@@ -123,7 +131,7 @@ def test_equal_numbers_are_counted_together(institute, teacher):
     exam = publish_exam(institute, [create_question(institute, type="numeric", correct=["1"])])
     for value in ("2.5", "2.50", "2.5"):
         complete_attempt(institute.create_student(), exam, [value])
-    [counts] = list_figures(get_analysis(teacher, exam), "valueCounts")
+    [counts] = list_statistics(get_analysis(teacher, exam), "valueCounts")
     assert counts == [{"value": "2.5", "studentCount": 3}]
 
 
@@ -133,16 +141,16 @@ def test_mean_time_covers_the_students_who_opened_the_question(institute, teache
         attempt.save_answer(["A"], timeSpentMs=time_spent_ms)
         attempt.submit_answers()
     complete_attempts(institute, exam, "")
-    assert list_figures(get_analysis(teacher, exam), "meanTimeMs") == [15_000]
+    assert list_statistics(get_analysis(teacher, exam), "meanTimeMs") == [15_000]
 
 
 def test_wrong_answer_of_the_top_scorers_is_the_suspected_key(institute):
     analysis = analyze_sheets(institute, "CAAA", "CAAA", "ABBA", "ABBB", "BBAB")
-    assert list_figures(analysis, "suspectedKey") == [["C"], None, None, None]
+    assert list_statistics(analysis, "suspectedKey") == [["C"], None, None, None]
 
 
 def test_equal_scores_have_no_top_group(institute):
-    assert list_figures(analyze_sheets(institute, "C", "C", "C"), "suspectedKey") == [None]
+    assert list_statistics(analyze_sheets(institute, "C", "C", "C"), "suspectedKey") == [None]
 
 
 @pytest.mark.parametrize(

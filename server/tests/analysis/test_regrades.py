@@ -4,7 +4,6 @@ from fractions import Fraction
 import pytest
 from hypothesis import given
 from hypothesis import strategies as st
-from sqlalchemy import text
 
 from chalkline.analysis import regrades
 from chalkline.attempts.marking import Mark, Outcome, add_to_score, sum_marks
@@ -15,15 +14,10 @@ from tests.support.analysis import (
     publish_questions,
     regrade_question,
 )
-from tests.support.app import fetch_rows, wait_until
+from tests.support.app import list_blocked_connections, wait_until
 from tests.support.client import read_error, read_json
 from tests.support.exams import complete_attempt, create_question, publish_exam
-from tests.support.notifications import list_notifications
-
-SELECT_BLOCKED_SESSIONS = text(
-    "SELECT pid FROM pg_stat_activity "
-    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
+from tests.support.notifications import count_notifications
 
 marks = st.builds(
     lambda hundredths, option_count: Mark(
@@ -47,11 +41,8 @@ def list_regrades(teacher, exam):
     return read_json(teacher.get(f"/exams/{exam['id']}/regrades"))["items"]
 
 
-def count_notifications(attempts):
-    return [
-        sum(item["kind"] == "result_changed" for item in list_notifications(attempt.student))
-        for attempt in attempts
-    ]
+def list_notification_counts(attempts):
+    return [count_notifications(attempt.student, "result_changed") for attempt in attempts]
 
 
 def test_corrected_key_updates_scores_and_ranks(institute, teacher, exam):
@@ -66,7 +57,7 @@ def test_repeating_a_regrade_changes_nothing(institute, teacher, exam):
     correct_key(teacher, exam)
     assert correct_key(teacher, exam)["changedScoreCount"] == 0
     assert list_result_values(attempts, "score") == [-1, 4]
-    assert (len(list_regrades(teacher, exam)), count_notifications(attempts)) == (1, [1, 1])
+    assert (len(list_regrades(teacher, exam)), list_notification_counts(attempts)) == (1, [1, 1])
 
 
 def test_full_marks_go_to_correct_wrong_blank_and_unopened(institute, teacher, exam):
@@ -113,24 +104,29 @@ def test_numeric_tolerance_can_be_corrected(institute, teacher, student):
     assert attempt.get_result()["score"] == 4
 
 
-def test_preview_counts_changes_without_storing_them(institute, teacher, exam):
-    attempts = complete_attempts(institute, exam, "B", "C", "C", "-")
+def test_preview_counts_the_changes(institute, teacher, exam):
+    complete_attempts(institute, exam, "B", "C", "C", "-")
     effect = correct_key(teacher, exam, route="regrades/preview")
     assert (effect["raisedScoreCount"], effect["loweredScoreCount"]) == (2, 1)
     assert effect["changedRankCount"] == 4
+
+
+def test_preview_stores_nothing(institute, teacher, exam):
+    attempts = complete_attempts(institute, exam, "B", "C", "C", "-")
+    correct_key(teacher, exam, route="regrades/preview")
     assert list_result_values(attempts, "score") == [4, -1, -1, 0]
 
 
 def test_only_students_whose_score_changed_are_notified(institute, teacher, exam):
     attempts = complete_attempts(institute, exam, "B", "C", "A")
     correct_key(teacher, exam)
-    assert count_notifications(attempts) == [1, 1, 0]
+    assert list_notification_counts(attempts) == [1, 1, 0]
 
 
 def test_drop_notifies_a_student_whose_maximum_alone_changed(institute, teacher, exam):
     attempts = complete_attempts(institute, exam, "-")
     regrade_question(teacher, exam, "drop")
-    assert count_notifications(attempts) == [1]
+    assert list_notification_counts(attempts) == [1]
 
 
 def test_regrade_records_who_changed_what(institute, teacher, exam):
@@ -184,7 +180,7 @@ def test_submit_during_a_regrade_is_marked_with_the_new_key(teacher, exam, attem
 
         def submit_before_commit(*_arguments):
             executor.submit(attempt.submit_answers, ["C"])
-            wait_until(lambda: fetch_rows(SELECT_BLOCKED_SESSIONS))
+            wait_until(list_blocked_connections)
 
         monkeypatch.setattr(regrades, "notify_members", submit_before_commit)
         correct_key(teacher, exam)

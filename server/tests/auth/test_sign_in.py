@@ -29,8 +29,8 @@ def verify_code(code, contact=EMAIL):
     return anonymous.post("/auth/verify", contact=contact, code=code)
 
 
-def enter_wrong_code(correct_code, try_count):
-    for _ in range(try_count):
+def enter_wrong_code(correct_code, failure_count):
+    for _ in range(failure_count):
         verify_code(f"{(int(correct_code) + 1) % 1_000_000:06d}")
 
 
@@ -74,7 +74,7 @@ def test_code_expires_after_ten_minutes(clock, age_seconds, expected_status):
 
 
 @pytest.mark.parametrize(("failure_count", "expected_status"), [(4, 200), (5, 401)])
-def test_code_allows_five_tries(failure_count, expected_status):
+def test_code_allows_five_attempts(failure_count, expected_status):
     code = request_code()
     enter_wrong_code(code, failure_count)
     assert verify_code(code).status_code == expected_status
@@ -87,7 +87,7 @@ def test_resend_leaves_the_first_code_valid(clock):
     assert verify_code(first_code).status_code == 200
 
 
-def test_resent_code_shares_the_five_tries(clock):
+def test_resent_code_shares_the_five_attempts(clock):
     enter_wrong_code(request_code(), 3)
     clock.shift(30)
     second_code = request_code()

@@ -18,7 +18,7 @@ def test_oversized_body_is_refused(institute, teacher):
 
 
 @pytest.mark.parametrize(
-    "body", ["{", "[]", "null", "[" * 100_000], ids=["cut", "list", "null", "deep"]
+    "body", ["{", "[]", "null", "[" * 100_000], ids=["truncated", "list", "null", "deep"]
 )
 def test_malformed_json_is_refused(teacher, body):
     response = teacher.send_request("POST", "/questions", data=body, mimetype="application/json")

@@ -13,19 +13,15 @@ import pytest
 import requests
 import socketio
 import websocket
-from sqlalchemy import select, text
+from sqlalchemy import select
 
 from benchmarks.harness.deployment import build_environment, find_free_port
 from chalkline.attempts.models import Attempt
 from chalkline.core.database import db
 from chalkline.core.limits import MAX_SOCKET_MESSAGE_BYTES
-from tests.support.app import app, fetch_rows, settings, wait_until
+from tests.support.app import app, list_blocked_connections, settings, wait_until
 
 TIMEOUT_SECONDS = 60
-SELECT_LOCK_WAITS = text(
-    "SELECT pid FROM pg_stat_activity"
-    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
 
 
 @pytest.fixture
@@ -43,7 +39,7 @@ def start_instance(log_path):
             stderr=log,
         )
     instance = SimpleNamespace(process=process, url=f"http://{address}", log_path=log_path)
-    wait_until(lambda: is_ready(instance), TIMEOUT_SECONDS)
+    wait_until(lambda: is_ready(instance))
     return instance
 
 
@@ -106,7 +102,7 @@ def test_event_from_one_instance_reaches_a_socket_on_the_other(
 
 def test_oversized_socket_message_closes_the_connection(student_socket):
     student_socket.emit("answer:save", "x" * (MAX_SOCKET_MESSAGE_BYTES + 1))
-    assert wait_until(lambda: not student_socket.connected, TIMEOUT_SECONDS)
+    assert wait_until(lambda: not student_socket.connected)
 
 
 def test_oversized_socket_message_is_refused_before_it_ends(instances):
@@ -149,7 +145,7 @@ def test_shutdown_finishes_a_save_in_flight(student, attempt, tmp_path, request)
         save = executor.submit(
             send_request, instance, student, "PUT", f"{attempt.path}/answers", answers=answers
         )
-        wait_until(lambda: fetch_rows(SELECT_LOCK_WAITS), TIMEOUT_SECONDS)
+        wait_until(list_blocked_connections)
         instance.process.terminate()
-        wait_until(lambda: not is_ready(instance), TIMEOUT_SECONDS)
+        wait_until(lambda: not is_ready(instance))
     assert save.result().json()["rejectedSequences"] == []

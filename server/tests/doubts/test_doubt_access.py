@@ -74,7 +74,7 @@ def test_content_of_another_batch_is_not_found(institute, student):
 
 
 def test_teacher_sees_and_answers_only_their_own_batches(institute, scenario, teacher, manager):
-    batch_id = institute.create_batch("B", classroomId=institute.create_classroom("Room 2"))
+    batch_id = institute.create_batch_in_other_classroom()
     manager.patch(f"/exams/{scenario.exam['id']}", batchIds=[institute.batch_id, batch_id])
     scenario.create_asking_student()
     other_student = scenario.create_asking_student(batchIds=[batch_id])

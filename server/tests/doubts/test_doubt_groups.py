@@ -4,11 +4,7 @@ from tests.support.app import outbox
 from tests.support.client import read_error, read_json, run_concurrently
 from tests.support.content import create_text_content
 from tests.support.doubts import DoubtScenario, list_doubts, list_groups
-from tests.support.notifications import list_notifications, run_sender
-
-
-def count_notifications(student):
-    return sum(item["kind"] == "doubt_answered" for item in list_notifications(student))
+from tests.support.notifications import count_notifications, run_sender
 
 
 def test_one_answer_marks_every_open_doubt_answered(scenario, teacher):
@@ -19,14 +15,22 @@ def test_one_answer_marks_every_open_doubt_answered(scenario, teacher):
     assert [(doubt["status"], doubt["answer"]) for doubt in doubts] == [("answered", answer)] * 3
 
 
-def test_student_with_two_doubts_is_notified_once(scenario):
+@pytest.fixture
+def student_with_two_answered_doubts(scenario):
     student = scenario.create_asking_student()
     scenario.post_doubt(student)
     scenario.post_answer()
+    return student
+
+
+def test_student_with_two_doubts_is_notified_once(student_with_two_answered_doubts):
+    assert count_notifications(student_with_two_answered_doubts, "doubt_answered") == 1
+
+
+def test_student_with_two_doubts_is_emailed_once(student_with_two_answered_doubts):
     run_sender()
-    emails = outbox.list_messages(student.member["email"])
+    emails = outbox.list_messages(student_with_two_answered_doubts.member["email"])
     assert sum("Red is 700 nm." in email.body for email in emails) == 1
-    assert count_notifications(student) == 1
 
 
 def test_answer_is_emitted_only_to_the_students_who_asked(scenario):
@@ -80,13 +84,19 @@ def test_group_outlives_the_bank_question(scenario, teacher):
     assert list_groups(teacher)[0]["questionText"] == scenario.question["text"]
 
 
-def test_later_student_sees_the_answer_and_can_still_ask(scenario):
+def test_later_student_sees_the_answer(scenario):
     scenario.create_asking_student()
     answer = read_json(scenario.post_answer())
     scenario.exam = scenario.publish_exam()
     student = scenario.create_graded_student()
     assert read_json(scenario.get_answers(student))["items"] == [answer]
-    assert read_json(scenario.post_doubt(student))["status"] == "open"
+
+
+def test_later_student_can_ask_about_an_answered_question(scenario):
+    scenario.create_asking_student()
+    read_json(scenario.post_answer())
+    scenario.exam = scenario.publish_exam()
+    assert read_json(scenario.post_doubt(scenario.create_graded_student()))["status"] == "open"
 
 
 def test_summary_counts_doubts_and_open_groups(scenario, teacher):

@@ -39,9 +39,7 @@ def test_checkout_alone_does_not_pay_the_invoice(checkout):
     assert checkout["invoice"]["status"] == "pending"
 
 
-def test_confirmation_pays_the_invoice_after_the_app_has_gone(
-    manager, student, invoice_path, checkout
-):
+def test_confirmation_pays_the_invoice_after_sign_out(manager, student, invoice_path, checkout):
     student.delete("/auth/session")
     complete_checkout(checkout)
     assert read_json(manager.get(invoice_path))["status"] == "paid"

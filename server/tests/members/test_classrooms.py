@@ -22,7 +22,7 @@ def test_student_cannot_be_allocated_as_a_teacher(institute, manager, student):
 
 def test_teacher_lists_only_batches_of_own_classrooms(institute, teacher):
     own_batch_id = institute.batch_id
-    institute.create_batch("Batch B", classroomId=institute.create_classroom("Room 2"))
+    institute.create_batch_in_other_classroom()
     batches = read_json(teacher.get(f"{institute.path}/batches"))["items"]
     assert [batch["id"] for batch in batches] == [own_batch_id]
 

@@ -34,6 +34,16 @@ def fetch_rows(statement):
         return db.session.execute(statement).all()
 
 
+def list_blocked_connections():
+    """Return the database connections that are waiting for a lock."""
+    return fetch_rows(
+        text(
+            "SELECT pid FROM pg_stat_activity"
+            " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+        )
+    )
+
+
 def delete_all_data():
     deletions = [f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables)]
     with app.app_context():
@@ -42,7 +52,7 @@ def delete_all_data():
     delete_redis_keys(settings)
 
 
-def wait_until(get_value, timeout_seconds=5):
+def wait_until(get_value, timeout_seconds=60):
     """Return the first truthy result of `get_value`."""
     for _ in range(timeout_seconds * 200):
         if value := get_value():

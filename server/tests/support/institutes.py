@@ -53,6 +53,10 @@ class InstituteFixture:
         fields = {"classroomId": self.classroom_id} | fields
         return read_json(self.manager.post(f"{self.path}/batches", name=name, **fields))["id"]
 
+    def create_batch_in_other_classroom(self):
+        """Create a batch that `teacher` does not teach."""
+        return self.create_batch("Batch B", classroomId=self.create_classroom("Room 2"))
+
     def create_member(self, **fields):
         """Enrol a member and return a client that is signed in as that member."""
         fields = {"name": "Asha", "email": generate_email()} | fields

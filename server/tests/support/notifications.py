@@ -10,3 +10,7 @@ def run_sender():
 
 def list_notifications(member, **query):
     return read_json(member.get("/notifications", **query))["items"]
+
+
+def count_notifications(member, kind):
+    return sum(notification["kind"] == kind for notification in list_notifications(member))
