@@ -16,6 +16,8 @@ from tests.support.institutes import InstituteFixture, generate_email, sign_in_m
 SHARED_RESOURCES = {"institute", "image"}
 # These take ids only as filters, and so answer with an empty list.
 FILTERING_OPERATIONS = {"post /exams/overlaps"}
+# Starts the demo's batch and exam names. Without the space, it could match inside a token.
+DEMO_NAME_PREFIX = "JEE "
 
 OPERATIONS_WITH_IDS = [
     operation
@@ -136,4 +138,5 @@ def test_record_of_another_institute_is_not_found(demo, outsiders_by_role, opera
 )
 def test_response_holds_nothing_of_another_institute(demo, outsiders_by_role, operation, role):
     _, body = operation.prepare_call(outsiders_by_role[role], demo.ids_by_resource)()
-    assert [value for value in [*demo.ids_by_resource.values(), "JEE"] if value in body] == []
+    demo_values = [*demo.ids_by_resource.values(), DEMO_NAME_PREFIX]
+    assert [value for value in demo_values if value in body] == []
