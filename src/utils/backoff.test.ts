@@ -16,8 +16,9 @@ test('a busy server gets at least 2 seconds', () => {
 });
 
 test('the longest delay for a busy server doubles up to a minute', () => {
-  jest.spyOn(Math, 'random').mockReturnValue(1);
+  const random = jest.spyOn(Math, 'random').mockReturnValue(1);
   const delaysMs = [0, 1, 2, 30].map(count => calculateRetryDelay(count, BUSY_ERROR));
+  random.mockRestore();
   expect(delaysMs).toEqual([10_000, 20_000, 40_000, 60_000]);
 });
 

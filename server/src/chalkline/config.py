@@ -23,7 +23,7 @@ class Settings(BaseSettings):
     default_phone_region: str = "IN"
     trusted_proxy_count: int = Field(default=0, ge=0)
     database_pool_size: int = Field(default=6, ge=1)
-    max_concurrent_requests: int = Field(default=200, ge=1)
+    max_concurrent_requests: int = Field(default=400, ge=1)
 
     smtp_host: str = "localhost"
     smtp_port: int = 587

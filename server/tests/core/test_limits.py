@@ -27,6 +27,20 @@ def test_http_save_is_accepted_while_other_requests_are_refused(student, attempt
     assert response.status_code == 200
 
 
+def test_queued_answers_cause_other_requests_to_be_refused(student, monkeypatch):
+    limit = app.extensions["priority_limit"]
+    monkeypatch.setattr(limit, "active_count", limit.limit)
+    monkeypatch.setattr(app.extensions["request_limit"], "active_count", 1)
+    assert read_error(student.get("/auth/session")) == (503, "server_busy")
+
+
+def test_image_upload_is_refused_before_other_requests(student, monkeypatch):
+    limit = app.extensions["request_limit"]
+    monkeypatch.setattr(limit, "active_count", limit.limit - 1)
+    upload = student.post_form("/images", file=(BytesIO(b""), "photo.jpg"))
+    assert [upload.status_code, student.get("/auth/session").status_code] == [503, 200]
+
+
 def test_refusal_and_failure_leave_no_slot_occupied():
     limit = ConcurrencyLimit(1, "server_busy")
     with pytest.raises(UnavailableError), limit, limit:

@@ -68,9 +68,22 @@ class LoadSheddingMiddleware:
     request_limit: ConcurrencyLimit
     priority_limit: ConcurrencyLimit
 
+    def select_limit(self, environ: WSGIEnvironment) -> ConcurrencyLimit:
+        """Queued answers count against other requests, so that a backlog of answers drains first."""
+        if is_saving_answers(environ):
+            return self.priority_limit
+        threshold = self.request_limit.limit
+        if environ["PATH_INFO"] == "/images":
+            # Refusing selfies first leaves capacity for the start that follows each accepted one.
+            threshold //= 2
+        active_count = self.request_limit.active_count + self.priority_limit.active_count
+        if active_count > threshold:
+            raise UnavailableError("server_busy", f"Too many requests in flight: limit={threshold}")
+        return self.request_limit
+
     def __call__(self, environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
         try:
-            with self.priority_limit if is_saving_answers(environ) else self.request_limit:
+            with self.select_limit(environ):
                 return self.wsgi_app(environ, start_response)
         except UnavailableError as error:
             logger.warning("Request refused: code=%s", error.code)
