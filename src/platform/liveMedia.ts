@@ -23,6 +23,13 @@ export interface Transceiver {
   readonly receiver: { readonly track: MediaTrack | null };
 }
 
+interface StatsReport {
+  type: string;
+  mid?: string;
+  audioLevel?: number;
+  framesEncoded?: number;
+}
+
 export interface PeerConnection {
   readonly connectionState: string;
   readonly iceGatheringState: string;
@@ -35,9 +42,7 @@ export interface PeerConnection {
   getTransceivers(): Transceiver[];
   setLocalDescription(): Promise<void>;
   setRemoteDescription(description: { type: 'offer' | 'answer'; sdp: string }): Promise<void>;
-  getStats(): Promise<{
-    forEach(callback: (report: { type: string; audioLevel?: number }) => void): void;
-  }>;
+  getStats(): Promise<{ forEach(callback: (report: StatsReport) => void): void }>;
   close(): void;
 }
 

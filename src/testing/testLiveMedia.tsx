@@ -20,10 +20,11 @@ export class FakeTrack implements MediaTrack {
 }
 
 /** Connects as soon as it has both descriptions. */
-export class FakePeerConnection implements PeerConnection {
+class FakePeerConnection implements PeerConnection {
   connectionState = 'new';
   iceGatheringState = 'complete';
   localDescription: { sdp: string } | null = null;
+  screenFrameCount = 0;
   private hasRemoteDescription = false;
   private readonly transceivers: Transceiver[] = [];
   private readonly listeners: Array<() => void> = [];
@@ -68,7 +69,10 @@ export class FakePeerConnection implements PeerConnection {
   }
 
   async getStats() {
-    return [{ type: 'media-source', audioLevel: 0.25 }];
+    return [
+      { type: 'media-source', audioLevel: 0.25 },
+      { type: 'outbound-rtp', mid: '2', framesEncoded: this.screenFrameCount },
+    ];
   }
 
   close() {

@@ -19,7 +19,7 @@ interface Options {
   isHost: boolean;
 }
 
-/** One member's stay in a class. It opens and closes media links to match the server's room. */
+/** One member's session in a class. It opens and closes media links to match the server's room. */
 export class ClassSession {
   readonly presence: ClassPresence;
   readonly localMedia: LocalMedia;
@@ -62,6 +62,11 @@ export class ClassSession {
   canSpeak(room: Schemas['RoomState'] | undefined): boolean {
     const { memberId } = this.options;
     return this.isHost || Boolean(room?.speakers.some(speaker => speaker.memberId === memberId));
+  }
+
+  /** The screen frames sent on the current connection, or undefined if they cannot be counted. */
+  async countScreenFrames(): Promise<number | undefined> {
+    return this.publisher?.countEncodedFrames('screen').catch(() => undefined);
   }
 
   private reconcileLinks(room: Schemas['RoomState'] | undefined): void {

@@ -3,8 +3,8 @@ import type { ApiClient } from '../../services/apiClient';
 import { AppError } from '../../services/errors';
 import { calculateRetryDelay } from '../../utils/backoff';
 
-export const CONNECT_TIMEOUT_MS = 20_000;
-export const DISCONNECT_TIMEOUT_MS = 5000;
+const CONNECT_TIMEOUT_MS = 20_000;
+const DISCONNECT_TIMEOUT_MS = 5000;
 
 export interface MediaLinkContext {
   api: ApiClient;

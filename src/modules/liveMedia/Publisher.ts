@@ -35,6 +35,23 @@ export class Publisher extends MediaLink {
     }
   }
 
+  /** The frames of `source` that this connection has encoded. Undefined unless it is connected. */
+  async countEncodedFrames(source: TrackSource): Promise<number | undefined> {
+    const { connection } = this;
+    if (connection?.connectionState !== 'connected') {
+      return undefined;
+    }
+    const mid = connection.getTransceivers()[this.sources.indexOf(source)]?.mid;
+    const reports = await connection.getStats();
+    let frameCount = 0;
+    reports.forEach(report => {
+      if (report.type === 'outbound-rtp' && report.mid === mid) {
+        frameCount += report.framesEncoded ?? 0;
+      }
+    });
+    return frameCount;
+  }
+
   protected async negotiateSession(connection: PeerConnection): Promise<void> {
     const { api, liveClassId: id } = this.context;
     for (const source of this.sources) {

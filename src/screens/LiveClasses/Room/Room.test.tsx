@@ -12,6 +12,7 @@ import type { Schemas } from '../../../api/types';
 import { HEARTBEAT_INTERVAL_MS } from '../../../modules/liveMedia/ClassPresence';
 import { advanceTime, pressButton, renderApp, typeText } from '../../../testing/renderApp';
 import { FakeTrack } from '../../../testing/testLiveMedia';
+import { BROADCAST_TIMEOUT_MS } from './hooks/useBroadcastTimeout';
 
 const SUBSCRIBE = 'post /live-classes/{id}/subscriptions';
 const PUBLISH = 'post /live-classes/{id}/feeds';
@@ -37,6 +38,19 @@ async function renderHostRoom() {
   const result = await renderRoom('teacher', 'scheduled');
   await pressButton('Start class');
   return result;
+}
+
+async function leaveRoom() {
+  await pressButton('Back');
+  await pressButton('Leave');
+}
+
+async function failFirstStart() {
+  const { server, liveClass } = await renderRoom('teacher', 'scheduled');
+  const startClass = jest.fn(async () => Object.assign(liveClass, { status: 'live' }));
+  startClass.mockRejectedValueOnce(createApiError(503, 'media_server_unavailable'));
+  server.setRoute('post', '/live-classes/{id}/start', startClass);
+  await pressButton('Start class');
 }
 
 describe('student', () => {
@@ -119,11 +133,15 @@ describe('student', () => {
     expect(device.listOpenConnections()).toEqual([]);
   });
 
-  test('leaving sends class:leave and ends the call', async () => {
-    const { server, device } = await renderRoom('student');
-    await pressButton('Back');
-    await pressButton('Leave');
+  test('leaving sends class:leave', async () => {
+    const { server } = await renderRoom('student');
+    await leaveRoom();
     expect(server.listCalls('class:leave')).toEqual([{ liveClassId: 'class-1' }]);
+  });
+
+  test('leaving turns the call mode off', async () => {
+    const { device } = await renderRoom('student');
+    await leaveRoom();
     expect(device.setCallMode).toHaveBeenLastCalledWith('off');
   });
 
@@ -137,9 +155,13 @@ describe('student', () => {
 });
 
 describe('teacher', () => {
-  test('the device check shows the microphone level and publishes nothing', async () => {
-    const { server } = await renderRoom('teacher', 'scheduled');
+  test('the device check shows the microphone level', async () => {
+    await renderRoom('teacher', 'scheduled');
     expect(screen.getByLabelText('Microphone level')).toHaveAccessibilityValue({ now: 50 });
+  });
+
+  test('the device check publishes nothing', async () => {
+    const { server } = await renderRoom('teacher', 'scheduled');
     expect(server.listCalls(PUBLISH)).toEqual([]);
   });
 
@@ -151,13 +173,13 @@ describe('teacher', () => {
     expect(device.openSettings).toHaveBeenCalled();
   });
 
-  test('a start that fails names the cause and can be retried', async () => {
-    const { server, liveClass } = await renderRoom('teacher', 'scheduled');
-    const startClass = jest.fn(async () => Object.assign(liveClass, { status: 'live' }));
-    startClass.mockRejectedValueOnce(createApiError(503, 'media_server_unavailable'));
-    server.setRoute('post', '/live-classes/{id}/start', startClass);
-    await pressButton('Start class');
+  test('a failed start names the cause', async () => {
+    await failFirstStart();
     expect(screen.getByText(/video server isn’t answering/)).toBeOnTheScreen();
+  });
+
+  test('a failed start can be retried', async () => {
+    await failFirstStart();
     await pressButton('Start class');
     expect(screen.getByRole('button', { name: 'Share screen' })).toBeOnTheScreen();
   });
@@ -177,6 +199,22 @@ describe('teacher', () => {
     act(() => screenTrack.emitEnded());
     await advanceTime(1);
     expect(server.listCalls(ANNOUNCE).at(-1)).toMatchObject({ body: { isSharingScreen: false } });
+  });
+
+  test('a share whose broadcast picker is dismissed stops after the timeout', async () => {
+    const { server, device } = await renderHostRoom();
+    device.listOpenConnections()[0].screenFrameCount = 40;
+    await pressButton('Share screen');
+    await advanceTime(BROADCAST_TIMEOUT_MS);
+    expect(server.listCalls(ANNOUNCE).at(-1)).toMatchObject({ body: { isSharingScreen: false } });
+  });
+
+  test('a share that sends frames continues after the timeout', async () => {
+    const { server, device } = await renderHostRoom();
+    await pressButton('Share screen');
+    device.listOpenConnections()[0].screenFrameCount = 1;
+    await advanceTime(BROADCAST_TIMEOUT_MS);
+    expect(server.listCalls(ANNOUNCE).at(-1)).toMatchObject({ body: { isSharingScreen: true } });
   });
 
   test('flipping opens the rear camera', async () => {

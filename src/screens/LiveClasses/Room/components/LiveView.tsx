@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../../../../components';
 import { colors, radii, spacing } from '../../../../theme';
 import { useBackAction } from '../hooks/useBackAction';
+import { useBroadcastTimeout } from '../hooks/useBroadcastTimeout';
 import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import type { RoomProps } from '../types';
 import { DeviceControls } from './DeviceControls';
@@ -27,6 +28,7 @@ export function LiveView(props: RoomProps & { isReconnecting: boolean }) {
   };
 
   useBackAction(isHost, exitFullScreen);
+  useBroadcastTimeout(props.session);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
