@@ -1,5 +1,4 @@
-/** An exam's analysis and regrades for staff, and a student's progress. */
-import { useIsFocused } from '@react-navigation/native';
+/** An exam's analysis and regrades for staff. */
 import { useQuery } from '@tanstack/react-query';
 import { useApi } from '../context/MemberContext';
 import { RESULTS_KEY } from './attempts';
@@ -11,8 +10,6 @@ import { useApiMutation } from './useApiMutation';
 import { fetchAllPages, usePagedQuery } from './usePagedQuery';
 
 const ANALYSIS_KEY = ['analysis'];
-// Whatever makes results stale makes progress stale too.
-const PROGRESS_KEY = [...RESULTS_KEY, 'progress'];
 
 export function useExamAnalysis(id: string, batchId: string | undefined) {
   const api = useApi();
@@ -72,21 +69,4 @@ export function useCorrectBankKey() {
       api.patch('/questions/{id}', { path: { id: questionId }, body: { correct, tolerance } }),
     [QUESTIONS_KEY],
   );
-}
-
-export function useScoreTrend() {
-  const api = useApi();
-  return useQuery({
-    queryKey: [...PROGRESS_KEY, 'scores'],
-    queryFn: () => api.get('/progress/scores'),
-    subscribed: useIsFocused(),
-  });
-}
-
-export function useAccuracyBreakdown() {
-  const api = useApi();
-  return useQuery({
-    queryKey: [...PROGRESS_KEY, 'accuracy'],
-    queryFn: () => api.get('/progress/accuracy'),
-  });
 }

@@ -6,7 +6,7 @@ import type { Schemas } from './types';
 import { useApiMutation } from './useApiMutation';
 import { fetchAllPages } from './usePagedQuery';
 
-export const SUBJECTS_KEY = ['subjects'];
+const SUBJECTS_KEY = ['subjects'];
 export const CLASSROOMS_KEY = ['classrooms'];
 export const BATCHES_KEY = ['batches'];
 

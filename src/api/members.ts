@@ -1,7 +1,5 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { usePlatform } from '../context/AppContext';
+import { useQuery } from '@tanstack/react-query';
 import { useApi } from '../context/MemberContext';
-import type { LocalFile } from '../platform/files';
 import { SESSION_KEY } from './auth';
 import { BATCHES_KEY, CLASSROOMS_KEY } from './institute';
 import { INVOICES_KEY } from './invoices';
@@ -12,7 +10,7 @@ import { fetchAllPages, usePagedQuery } from './usePagedQuery';
 
 const MEMBERS_KEY = ['members'];
 
-const ENROLMENT_KEYS = [MEMBERS_KEY, BATCHES_KEY, INVOICES_KEY, REPORTS_KEY];
+export const ENROLMENT_KEYS = [MEMBERS_KEY, BATCHES_KEY, INVOICES_KEY, REPORTS_KEY];
 const STAFF_ROLES = ['teacher', 'management'] as const;
 
 export function useMembers(filters: ListFilters<'/members'>) {
@@ -74,43 +72,4 @@ export function useMoveStudents() {
     (body: Schemas['BatchMove']) => api.post('/members/batch-moves', { body }),
     ENROLMENT_KEYS,
   );
-}
-
-export type StudentImportRequest = Omit<Schemas['StudentImportForm'], 'file'> & { file: LocalFile };
-
-function useStudentListUpload() {
-  const api = useApi();
-  const { files } = usePlatform();
-  return async ({ file, ...fields }: StudentImportRequest) => {
-    const body = new FormData();
-    for (const [name, value] of Object.entries(fields)) {
-      if (value !== undefined && value !== null) {
-        body.append(name, typeof value === 'string' ? value : JSON.stringify(value));
-      }
-    }
-    await files.appendToForm(body, 'file', file);
-    return api.post('/members/imports', { body });
-  };
-}
-
-export function useStudentImportPreview(request: StudentImportRequest) {
-  const uploadList = useStudentListUpload();
-  return useQuery({
-    queryKey: ['studentImportPreview', request],
-    queryFn: () => uploadList({ ...request, dryRun: true }),
-    // Each fetch uploads the file again.
-    staleTime: query => (query.state.data ? 'static' : 0),
-    gcTime: 0,
-    placeholderData: keepPreviousData,
-    meta: { persist: false },
-  });
-}
-
-export function useImportStudents() {
-  return useApiMutation(useStudentListUpload(), ENROLMENT_KEYS);
-}
-
-export function useFetchStudentTemplate() {
-  const api = useApi();
-  return useApiMutation(() => api.get('/members/imports/template'));
 }

@@ -3,6 +3,7 @@ import { usePlatform } from '../context/AppContext';
 import { useApi } from '../context/MemberContext';
 import type { LocalFile } from '../platform/files';
 import { AppError } from '../services/errors';
+import { MEBIBYTE } from '../utils/fileSizes';
 import { QUESTIONS_KEY } from './questions';
 import type { Schemas } from './types';
 import { useApiMutation } from './useApiMutation';
@@ -14,7 +15,7 @@ type QuestionImport = Schemas['QuestionImportResponse'];
 
 const IMPORTS_KEY = ['questionImports'];
 const IMPORT_LIST_KEY = [...IMPORTS_KEY, 'list'];
-const MAX_FILE_BYTES = 50 * 1024 * 1024;
+const MAX_FILE_BYTES = 50 * MEBIBYTE;
 const PROGRESS_INTERVAL_MS = 500;
 const LIST_INTERVAL_MS = 5000;
 
@@ -89,7 +90,7 @@ export function useSplitRecognizedText() {
   );
 }
 
-/** Mutations of one import share a scope, so that they reach the server in the order of the taps. */
+/** Mutations of one import share a scope, so that they reach the server in the order they were made. */
 function useDraftMutationOptions(id: string) {
   const queryClient = useQueryClient();
   async function storeDrafts({ drafts }: Schemas['ChangedDrafts']) {
@@ -114,7 +115,7 @@ export function useUpdateDrafts(id: string) {
   });
 }
 
-/** Returns `drafts` with the ticks and answers that are still on their way to the server. */
+/** Returns `drafts` with the `isSelected` and `correct` values of pending updates applied. */
 export function useOptimisticDrafts(id: string, drafts: Draft[]): Draft[] {
   const updates = useMutationState({
     filters: { mutationKey: getImportKey(id), status: 'pending' },

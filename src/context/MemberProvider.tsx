@@ -59,7 +59,7 @@ export function MemberProvider({ session, children }: PropsWithChildren<{ sessio
       if (!appServices.sessionManager.findSession(memberId)) {
         services.persistOptions.persister.removeClient();
         appServices.platform.imageCache.deleteAll();
-        services.notificationTray.cancelAll();
+        services.notificationTray.cancelAllNotifications();
       }
     };
   }, [appServices, memberId, services]);

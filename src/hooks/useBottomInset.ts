@@ -1,11 +1,6 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../theme';
-
-export function useIsTabScreen(): boolean {
-  return useContext(BottomTabBarHeightContext) !== undefined;
-}
+import { useIsTabScreen } from './useIsTabScreen';
 
 /** The bottom padding that keeps scrolled content clear of the tab bar and the home indicator. */
 export function useBottomInset(): number {

@@ -6,6 +6,9 @@ export const fonts = {
   extraBold: 'BricolageGrotesque-ExtraBold',
 } as const;
 
+/** The largest multiplier that the system's text size setting applies. */
+export const MAX_FONT_SCALE = 1.6;
+
 export const typography = {
   display: { fontFamily: fonts.extraBold, fontSize: 34, lineHeight: 42 },
   title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28 },

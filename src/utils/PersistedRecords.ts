@@ -37,7 +37,7 @@ export class PersistedRecords<Item extends { id: string }> extends Store<Item[]>
 
   saveRecords(records: Item[]): void {
     this.setState(records);
-    // Each write stores the whole list, so the next one makes up for a failed one.
+    // Each write stores the whole list, so the next write supersedes a failed one.
     this.lastWrite = this.lastWrite
       .then(() => this.storage.setItem(this.storageKey, JSON.stringify(this.getState())))
       .catch(() => {});

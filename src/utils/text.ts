@@ -71,3 +71,8 @@ export function getInitials(name: string): string {
 export function getOptionLetter(optionIndex: number): string {
   return String.fromCharCode('A'.charCodeAt(0) + optionIndex);
 }
+
+/** 0 → "A", or 0 → "1" for a printed question that numbers its options. */
+export function getOptionLabel(optionIndex: number, hasDigitLabels: boolean): string {
+  return hasDigitLabels ? String(optionIndex + 1) : getOptionLetter(optionIndex);
+}

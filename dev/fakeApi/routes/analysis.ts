@@ -1,9 +1,7 @@
 import { createPage, type FakeServer } from '../FakeServer';
 import { createAnalysis, REGRADE_EFFECT } from '../fixtures/analysis';
 import { BATCH } from '../fixtures/people';
-import { getTimeAfter } from '../fixtures/time';
-
-const WEEK_MINUTES = 7 * 24 * 60;
+import { getTimeAfter, WEEK_MINUTES } from '../fixtures/time';
 
 export function registerAnalysisRoutes(server: FakeServer): void {
   server.setRoute('get', '/exams/{id}/analysis', () => createAnalysis());

@@ -2,9 +2,7 @@ import type { Schemas } from '../../../src/api/types';
 import { MAX_BACKGROUND_COUNT } from '../../../src/modules/answerQueue/proctorEvents';
 import { createPage, findRecord, type FakeServer } from '../FakeServer';
 import { createAssignedExam, createAttempt, createResult } from '../fixtures/exams';
-import { getTimeAfter } from '../fixtures/time';
-
-const DAY_MINUTES = 24 * 60;
+import { DAY_MINUTES, getTimeAfter } from '../fixtures/time';
 
 /** Serves one attempt. A test passes its own record to read or change what the server holds. */
 export function registerAttemptRoutes(server: FakeServer, attempt = createAttempt()): void {

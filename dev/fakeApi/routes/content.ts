@@ -1,5 +1,6 @@
 import type { Schemas } from '../../../src/api/types';
 import { generateId } from '../../../src/utils/ids';
+import { matchesSearch } from '../../../src/utils/text';
 import { addRecord, createPage, findRecord, removeRecord, type FakeServer } from '../FakeServer';
 import { createContent, createContentItems, FILES_BY_KIND } from '../fixtures/content';
 
@@ -28,7 +29,7 @@ export function registerContentRoutes(server: FakeServer, items = createContentI
         .filter(content => !subjectId || content.subjectId === subjectId)
         .filter(content => progress !== 'new' || content.isNew)
         .filter(content => progress !== 'unfinished' || content.view?.positionSeconds)
-        .filter(content => content.title.toLowerCase().includes(search.toLowerCase()))
+        .filter(content => matchesSearch(content.title, search))
         .slice(0, limit),
     ),
   );

@@ -1,5 +1,6 @@
 import type { Schemas } from '../../../src/api/types';
 import { generateId } from '../../../src/utils/ids';
+import { matchesSearch } from '../../../src/utils/text';
 import { addRecord, createPage, findRecord, removeRecord, type FakeServer } from '../FakeServer';
 import { createExam, createStudentQuestions } from '../fixtures/exams';
 import { getTimeAfter } from '../fixtures/time';
@@ -33,9 +34,7 @@ export function registerExamRoutes(server: FakeServer): void {
   server.setRoute('get', '/exams', ({ query: { status, search = '' } }) =>
     createPage(
       exams.filter(
-        exam =>
-          (!status || exam.status === status) &&
-          exam.title.toLowerCase().includes(search.toLowerCase()),
+        exam => (!status || exam.status === status) && matchesSearch(exam.title, search),
       ),
     ),
   );

@@ -1,5 +1,6 @@
 import type { Schemas } from '../../../src/api/types';
 import { generateId } from '../../../src/utils/ids';
+import { matchesSearch } from '../../../src/utils/text';
 import { addRecord, createPage, findRecord, type FakeServer } from '../FakeServer';
 import { MEMBERS } from '../fixtures/people';
 
@@ -48,7 +49,7 @@ export function registerMemberRoutes(server: FakeServer): void {
             (!role || member.role === role) &&
             (!status || member.status === status) &&
             (!(batchId || withoutBatch) || isInBatch(member, batchId)) &&
-            member.name.toLowerCase().includes(search.toLowerCase()),
+            matchesSearch(member.name, search),
         ),
       ),
   );

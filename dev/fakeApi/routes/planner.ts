@@ -1,9 +1,7 @@
 import type { Schemas } from '../../../src/api/types';
 import { createPage, type FakeServer } from '../FakeServer';
 import { createExam } from '../fixtures/exams';
-import { getTimeAfter } from '../fixtures/time';
-
-const WEEK_MINUTES = 7 * 24 * 60;
+import { getTimeAfter, WEEK_MINUTES } from '../fixtures/time';
 
 export function createPlannedExam(
   fields: Partial<Schemas['PlannedExam']> = {},

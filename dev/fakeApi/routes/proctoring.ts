@@ -1,5 +1,6 @@
 import type { Schemas } from '../../../src/api/types';
 import { createPage, type FakeServer } from '../FakeServer';
+import { FILES_BY_KIND } from '../fixtures/content';
 import { createAttempt, createExam } from '../fixtures/exams';
 import { getTimeAfter } from '../fixtures/time';
 
@@ -30,7 +31,7 @@ function createProctorReport(student: MonitorRow): Schemas['ProctorReport'] {
     isReleased: false,
     questionCount: 3,
     student,
-    selfieUrl: '/assets/dev/fakeApi/fixtures/picture.png',
+    selfieUrl: FILES_BY_KIND.image.url,
     referencePhotoUrl: null,
     events: [{ id: 'event-1', type: 'app_background', at: getTimeAfter(-1), imageUrl: null }],
     readmissions: [],

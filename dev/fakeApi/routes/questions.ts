@@ -1,11 +1,12 @@
 import type { Schemas } from '../../../src/api/types';
 import type { QuestionFilters } from '../../../src/api/questions';
 import { generateId } from '../../../src/utils/ids';
+import { matchesSearch } from '../../../src/utils/text';
 import { addRecord, createPage, findRecord, removeRecord, type FakeServer } from '../FakeServer';
+import { FILES_BY_KIND } from '../fixtures/content';
 import { createQuestion, createQuestions } from '../fixtures/exams';
 
-// Metro serves the project's files under /assets/.
-const FIXTURE_IMAGE = { url: '/assets/dev/fakeApi/fixtures/picture.png', width: 512, height: 512 };
+const FIXTURE_IMAGE = { url: FILES_BY_KIND.image.url, width: 512, height: 512 };
 
 function convertBody({
   options = [],
@@ -38,7 +39,7 @@ export function registerQuestionRoutes(server: FakeServer): void {
       question =>
         (!subjectId || question.subjectId === subjectId) &&
         (!topic || question.topic === topic) &&
-        question.text.toLowerCase().includes(search.toLowerCase()),
+        matchesSearch(question.text, search),
     );
   }
 

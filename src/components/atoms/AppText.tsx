@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { colors, typography, type ColorName, type TextVariant } from '../../theme';
+import { colors, MAX_FONT_SCALE, typography, type ColorName, type TextVariant } from '../../theme';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -22,7 +22,7 @@ export function AppText({
 }: AppTextProps) {
   return (
     <Text
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -7,14 +7,13 @@ import {
   type RichWord,
   type TextPiece,
 } from '../../modules/equations/splitRichText';
-import { colors, spacing, typography } from '../../theme';
+import { colors, MAX_FONT_SCALE, spacing, typography } from '../../theme';
 import { AppText, type AppTextProps } from './AppText';
 
 export interface RichTextProps extends Pick<AppTextProps, 'variant' | 'color' | 'numberOfLines'> {
   text: string;
 }
 
-const MAX_FONT_SCALE = 1.6;
 // TeX's letters are smaller than the app font's at the same size.
 const EQUATION_SCALE = 1.12;
 // How far the centre of a line of text lies above its baseline, in font sizes.
@@ -40,12 +39,12 @@ function Piece({
   const { width, ascent, descent } = equation;
   const unit = fontSize * EQUATION_SCALE;
   // Words are centred in their row, so a margin on one side puts the equation on their baseline.
-  const imbalance = (ascent - descent) * unit - 2 * LINE_CENTER_HEIGHT * fontSize;
+  const baselineOffset = (ascent - descent) * unit - 2 * LINE_CENTER_HEIGHT * fontSize;
   const layout = {
     width: width * unit,
     height: (ascent + descent) * unit,
-    marginTop: Math.max(-imbalance, 0) + 1,
-    marginBottom: Math.max(imbalance, 0) + 1,
+    marginTop: Math.max(-baselineOffset, 0) + 1,
+    marginBottom: Math.max(baselineOffset, 0) + 1,
   };
   return (
     <View style={[styles.text, layout]}>
@@ -57,9 +56,9 @@ function Piece({
 function truncateWords(words: RichWord[], lineCount: number): RichWord[] {
   let length = 0;
   const visibleWords = words.filter(word => {
-    const hasRoom = length < lineCount * CHARACTERS_PER_LINE;
+    const isWithinLimit = length < lineCount * CHARACTERS_PER_LINE;
     length += word.reduce((sum, piece) => sum + Math.min(piece.text.length, 15), 1);
-    return hasRoom;
+    return isWithinLimit;
   });
   return visibleWords.length < words.length
     ? [...visibleWords, [{ isEquation: false, text: '…' }]]

@@ -16,10 +16,10 @@ interface Props {
 }
 
 function calculateRange(ratios: readonly number[], isCompact: boolean) {
-  const lowest = Math.min(...ratios);
+  const minRatio = Math.min(...ratios);
   return isCompact
-    ? { min: lowest - 0.1, max: Math.max(...ratios) }
-    : { min: Math.min(lowest, 0), max: 1 };
+    ? { min: minRatio - 0.1, max: Math.max(...ratios) }
+    : { min: Math.min(minRatio, 0), max: 1 };
 }
 
 export function TrendChart({ ratios, label, isCompact = false }: Props) {

@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, TextInput } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { colors, MAX_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 import { Icon } from '../atoms/Icon';
 import { IconButton } from '../atoms/IconButton';
 import { Row } from '../atoms/Layout';
@@ -30,6 +30,7 @@ export function SearchField({ label, value, autoFocus, onChange }: Props) {
         autoCorrect={false}
         autoFocus={autoFocus}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         maxLength={200}
         value={value}
         onChangeText={onChange}

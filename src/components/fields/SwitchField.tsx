@@ -1,9 +1,8 @@
 import { Animated, StyleSheet, View } from 'react-native';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { colors, radii, sizes, spacing } from '../../theme';
-import { AppText } from '../atoms/AppText';
-import { Column } from '../atoms/Layout';
 import { Touchable } from '../atoms/Touchable';
+import { TitleBlock } from '../molecules/TitleBlock';
 
 export interface SwitchFieldProps {
   label: string;
@@ -22,14 +21,7 @@ export function SwitchField({ label, hint, value, onChange }: SwitchFieldProps) 
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <Column gap="xxs" isFlexible>
-        <AppText variant="strong">{label}</AppText>
-        {hint ? (
-          <AppText variant="caption" color="textSecondary">
-            {hint}
-          </AppText>
-        ) : null}
-      </Column>
+      <TitleBlock title={label} caption={hint} />
       <View style={[styles.track, value && styles.activeTrack]}>
         <Animated.View style={[styles.thumb, { transform: [{ translateX }] }]} />
       </View>

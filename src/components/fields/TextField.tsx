@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, fonts, spacing } from '../../theme';
+import { colors, fonts, MAX_FONT_SCALE, spacing } from '../../theme';
 import { Icon } from '../atoms/Icon';
 import { Field, fieldStyles, type FieldProps } from './Field';
 
@@ -35,7 +35,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={() => setIsFocused(true)}
           onBlur={event => {
             setIsFocused(false);

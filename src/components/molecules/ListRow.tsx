@@ -9,12 +9,12 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../../theme';
-import { AppText } from '../atoms/AppText';
 import { Card } from '../atoms/Card';
 import { Icon } from '../atoms/Icon';
 import { IconTile } from '../atoms/IconTile';
-import { Column, Divider } from '../atoms/Layout';
+import { Divider } from '../atoms/Layout';
 import { Touchable } from '../atoms/Touchable';
+import { TitleBlock } from './TitleBlock';
 
 export interface ListRowProps {
   title: string;
@@ -33,16 +33,7 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPres
   const content = (
     <View style={styles.row}>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <Column gap="xxs" isFlexible>
-        <AppText variant="strong" numberOfLines={2}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
-          </AppText>
-        ) : null}
-      </Column>
+      <TitleBlock title={title} caption={subtitle} numberOfLines={2} />
       {trailing === undefined ? chevron : trailing}
     </View>
   );

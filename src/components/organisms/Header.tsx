@@ -3,7 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsTabScreen } from '../../hooks/useBottomInset';
+import { useIsTabScreen } from '../../hooks/useIsTabScreen';
 import { colors, sizes, spacing } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { IconButton } from '../atoms/IconButton';

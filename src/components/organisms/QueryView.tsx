@@ -36,14 +36,15 @@ interface PlaceholderProps {
   error: unknown;
   onRetry(): unknown;
   skeleton?: SkeletonShape;
+  itemCount?: number;
 }
 
 /** A failed load of one section, on a screen whose other sections still show. */
-export function LoadErrorNotice({
+function LoadErrorNotice({
   title,
   error,
   onRetry,
-}: Omit<PlaceholderProps, 'skeleton'> & { title: string }) {
+}: Pick<PlaceholderProps, 'error' | 'onRetry'> & { title: string }) {
   return (
     <Notice
       title={title}
@@ -54,8 +55,27 @@ export function LoadErrorNotice({
 }
 
 /** What a query without data shows: its error with a retry, or else a skeleton. */
-export function QueryPlaceholder({ error, onRetry, skeleton }: PlaceholderProps) {
-  return error ? <ErrorState error={error} onRetry={onRetry} /> : <Skeleton shape={skeleton} />;
+export function QueryPlaceholder({ error, onRetry, skeleton, itemCount }: PlaceholderProps) {
+  return error ? (
+    <ErrorState error={error} onRetry={onRetry} />
+  ) : (
+    <Skeleton shape={skeleton} itemCount={itemCount} />
+  );
+}
+
+/** QueryPlaceholder for one section of a screen. */
+export function SectionPlaceholder({
+  errorTitle,
+  error,
+  onRetry,
+  skeleton = 'rows',
+  itemCount = 1,
+}: PlaceholderProps & { errorTitle: string }) {
+  return error ? (
+    <LoadErrorNotice title={errorTitle} error={error} onRetry={onRetry} />
+  ) : (
+    <Skeleton shape={skeleton} itemCount={itemCount} />
+  );
 }
 
 interface Props<Data> {

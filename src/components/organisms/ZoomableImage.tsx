@@ -65,6 +65,8 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }) {
       >
         <Image
           source={{ uri }}
+          accessible
+          role="img"
           aria-label={label}
           resizeMode="contain"
           style={[styles.frame, { transform: [{ translateX: x }, { translateY: y }, { scale }] }]}

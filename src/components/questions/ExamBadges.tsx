@@ -3,7 +3,7 @@ import type { Schemas } from '../../api/types';
 import { Badge, type BadgeProps } from '../atoms/Badge';
 import { Row } from '../atoms/Layout';
 
-export const EXAM_STATUS_BADGES: Record<Schemas['ExamStatus'], BadgeProps> = {
+const EXAM_STATUS_BADGES: Record<Schemas['ExamStatus'], BadgeProps> = {
   draft: { label: 'Draft', tone: 'warning' },
   scheduled: { label: 'Upcoming', tone: 'info' },
   open: { label: 'Open now', tone: 'success' },

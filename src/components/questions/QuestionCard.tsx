@@ -6,7 +6,7 @@ import { Row } from '../atoms/Layout';
 import { RichText } from '../atoms/RichText';
 import { RemoteImage } from '../molecules/RemoteImage';
 
-export const QUESTION_TYPE_LABELS: Record<Schemas['QuestionType'], string> = {
+const QUESTION_TYPE_LABELS: Record<Schemas['QuestionType'], string> = {
   single: 'One correct',
   multi: 'One or more correct',
   numeric: 'Number answer',

@@ -18,14 +18,14 @@ function createReminder(targetId: string, minutes = 10) {
 
 test('concurrent calls display a notification once', async () => {
   const { tray, notifier } = createTray();
-  await Promise.all([1, 2].map(() => tray.displayNew([createNotification()])));
+  await Promise.all([1, 2].map(() => tray.displayNewNotifications([createNotification()])));
   expect(notifier.displayNotification).toHaveBeenCalledTimes(1);
 });
 
 test('a notification is not displayed again after a relaunch', async () => {
   const { tray, notifier, dependencies } = createTray();
-  await tray.displayNew([createNotification()]);
-  await new NotificationTray('asha', dependencies).displayNew([createNotification()]);
+  await tray.displayNewNotifications([createNotification()]);
+  await new NotificationTray('asha', dependencies).displayNewNotifications([createNotification()]);
   expect(notifier.displayNotification).toHaveBeenCalledTimes(1);
 });
 
@@ -71,7 +71,7 @@ test('cancelling keeps another member’s reminders', async () => {
   const otherTray = new NotificationTray('dev', dependencies);
   await tray.reconcileReminders('exam_alert', [createReminder('a')]);
   await otherTray.reconcileReminders('exam_alert', [createReminder('a')]);
-  await tray.cancelAll();
+  await tray.cancelAllNotifications();
   expect(await notifier.listScheduledIds()).toEqual(['dev/exam_alert/a']);
 });
 

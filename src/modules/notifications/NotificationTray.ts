@@ -59,7 +59,7 @@ export class NotificationTray {
   }
 
   /** Displays those of `notifications`, given newest first, that this phone has not displayed. */
-  displayNew(notifications: Schemas['NotificationResponse'][]): Promise<void> {
+  displayNewNotifications(notifications: Schemas['NotificationResponse'][]): Promise<void> {
     const { notifier, storage } = this.dependencies;
     const key = `${this.keyPrefix}/displayed-ids`;
     return this.enqueueOperation(async () => {
@@ -94,7 +94,7 @@ export class NotificationTray {
     });
   }
 
-  cancelAll(): Promise<void> {
+  cancelAllNotifications(): Promise<void> {
     const { notifier } = this.dependencies;
     return this.enqueueOperation(async () => {
       const ids = [...(await notifier.listScheduledIds()), ...(await notifier.listDisplayedIds())];

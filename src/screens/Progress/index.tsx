@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useAccuracyBreakdown, useScoreTrend } from '../../api/analysis';
+import { useAccuracyBreakdown, useScoreTrend } from '../../api/progress';
 import { combineQueries } from '../../api/combineQueries';
 import type { Schemas } from '../../api/types';
 import {

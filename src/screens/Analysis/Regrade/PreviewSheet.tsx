@@ -46,25 +46,25 @@ function EffectSummary({ effect }: Pick<Props, 'effect'>) {
 
 /** Shows a regrade's effect, applies it, and then offers to correct the bank. */
 export function PreviewSheet({ examId, request, effect, onCancel, onFinish }: Props) {
-  const regrade = useRegradeQuestion(examId);
-  const correctBankKey = useCorrectBankKey();
+  const regradeMutation = useRegradeQuestion(examId);
+  const bankKeyMutation = useCorrectBankKey();
   const { showToast } = useFeedback();
   const runAction = useAction();
 
   const applyRegrade = () =>
     runAction(async () => {
-      const applied = await regrade.mutateAsync(request);
+      const applied = await regradeMutation.mutateAsync(request);
       if (!applied.canCorrectBank) {
         onFinish();
         showToast(`Regraded: ${formatChanges(applied)} changed`);
       }
     });
   const correctBank = () =>
-    runAction(() => correctBankKey.mutateAsync(request).then(() => onFinish()), {
+    runAction(() => bankKeyMutation.mutateAsync(request).then(() => onFinish()), {
       successMessage: 'Question bank corrected',
     });
 
-  if (regrade.data?.canCorrectBank) {
+  if (regradeMutation.data?.canCorrectBank) {
     return (
       <Sheet
         title="Correct the bank too?"
@@ -75,7 +75,7 @@ export function PreviewSheet({ examId, request, effect, onCancel, onFinish }: Pr
             <Button
               label="Correct bank"
               isFlexible
-              isBusy={correctBankKey.isPending}
+              isBusy={bankKeyMutation.isPending}
               onPress={correctBank}
             />
           </Row>
@@ -85,7 +85,7 @@ export function PreviewSheet({ examId, request, effect, onCancel, onFinish }: Pr
           tone="success"
           icon={CircleCheck}
           title="Regraded."
-          message={`${formatChanges(regrade.data)} changed.`}
+          message={`${formatChanges(regradeMutation.data)} changed.`}
         />
         <AppText>
           The question bank has a different key. Correct it, and tests that you publish from now on
@@ -97,10 +97,10 @@ export function PreviewSheet({ examId, request, effect, onCancel, onFinish }: Pr
   return (
     <Sheet
       title="Preview"
-      onClose={() => regrade.isPending || onCancel()}
+      onClose={() => regradeMutation.isPending || onCancel()}
       footer={
         effect.changesMarking && (
-          <Button label="Regrade now" isBusy={regrade.isPending} onPress={applyRegrade} />
+          <Button label="Regrade now" isBusy={regradeMutation.isPending} onPress={applyRegrade} />
         )
       }
     >

@@ -43,7 +43,7 @@ const DESCRIPTIONS_BY_ACTION: Record<Schemas['RegradeAction'], string> = {
 
 export function RegradeScreen({ navigation, route }: ScreenProps<'Regrade'>) {
   const { examId, examTitle, question } = route.params;
-  const preview = usePreviewRegrade(examId);
+  const previewMutation = usePreviewRegrade(examId);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const { control, formState, createSubmitHandler } = useAppForm(schema, {
     action: 'correct_key',
@@ -57,7 +57,7 @@ export function RegradeScreen({ navigation, route }: ScreenProps<'Regrade'>) {
   const editsKey = action.value === 'correct_key' || Boolean(formState.errors.tolerance);
 
   const openPreview = createSubmitHandler(async values => {
-    await preview.mutateAsync({ ...values, questionId: question.id });
+    await previewMutation.mutateAsync({ ...values, questionId: question.id });
     setIsPreviewOpen(true);
   });
 
@@ -95,11 +95,11 @@ export function RegradeScreen({ navigation, route }: ScreenProps<'Regrade'>) {
           />
         </Card>
       )}
-      {isPreviewOpen && preview.isSuccess && (
+      {isPreviewOpen && previewMutation.isSuccess && (
         <PreviewSheet
           examId={examId}
-          request={preview.variables}
-          effect={preview.data}
+          request={previewMutation.variables}
+          effect={previewMutation.data}
           onCancel={() => setIsPreviewOpen(false)}
           onFinish={navigation.goBack}
         />

@@ -15,12 +15,13 @@ export function ExamStartScreen({ navigation, route }: ScreenProps<'ExamStart'>)
   const { examId } = route.params;
   const { proctoring } = usePlatform();
   const examQuery = useAssignedExam(examId);
-  const start = useStartAttempt();
+  const startMutation = useStartAttempt();
   const [isCheckingIdentity, setIsCheckingIdentity] = useState(false);
   const isProctored = examQuery.data?.proctored;
 
   const openPlayer = (attemptId: string) => navigation.replace('ExamPlayer', { attemptId });
-  const startAttempt = () => start.mutate({ examId }, { onSuccess: ({ id }) => openPlayer(id) });
+  const startAttempt = () =>
+    startMutation.mutate({ examId }, { onSuccess: ({ id }) => openPlayer(id) });
 
   async function openIdentityCheck() {
     if ((await proctoring.getCameraPermission()) === 'requestable') {
@@ -50,11 +51,13 @@ export function ExamStartScreen({ navigation, route }: ScreenProps<'ExamStart'>)
       footer={
         examQuery.data && (
           <>
-            {start.error && <Notice tone="danger" message={getErrorMessage(start.error)} />}
+            {startMutation.error && (
+              <Notice tone="danger" message={getErrorMessage(startMutation.error)} />
+            )}
             <StartButton
               exam={examQuery.data}
               label={isProctored ? 'Agree and continue' : 'Start test'}
-              isBusy={start.isPending}
+              isBusy={startMutation.isPending}
               onPress={isProctored ? openIdentityCheck : startAttempt}
             />
           </>

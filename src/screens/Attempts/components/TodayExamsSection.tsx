@@ -10,9 +10,8 @@ import {
   HeroCard,
   HeroHeading,
   ListRow,
-  LoadErrorNotice,
   RowGroup,
-  Skeleton,
+  SectionPlaceholder,
   StaleDataNotice,
 } from '../../../components';
 import { useSession } from '../../../context/MemberContext';
@@ -89,7 +88,7 @@ function NoExamsHero() {
   );
 }
 
-/** The student's most pressing exam as the hero card, and a link to today's others. */
+/** The student's highest-priority exam as the hero card, and a link to today's others. */
 export function TodayExamsSection() {
   const navigation = useNavigation();
   const { formatDay } = useFormatters();
@@ -99,10 +98,14 @@ export function TodayExamsSection() {
   const refetchExams = () => Promise.all([available.refetch(), upcoming.refetch()]);
 
   if (!available.data || !upcoming.data) {
-    return error ? (
-      <LoadErrorNotice title="Couldn’t load your tests." error={error} onRetry={refetchExams} />
-    ) : (
-      <Skeleton shape="detail" itemCount={0} />
+    return (
+      <SectionPlaceholder
+        errorTitle="Couldn’t load your tests."
+        error={error}
+        onRetry={refetchExams}
+        skeleton="detail"
+        itemCount={0}
+      />
     );
   }
 

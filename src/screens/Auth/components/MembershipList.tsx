@@ -26,7 +26,7 @@ export function MembershipList({ session, currentMemberId }: Props) {
 
   function renderStatus(memberId: string) {
     if (memberId === openingMemberId) {
-      return <ActivityIndicator color={colors.primary} />;
+      return <ActivityIndicator aria-label="Opening" color={colors.primary} />;
     }
     return memberId === currentMemberId ? <Badge label="Current" tone="accent" /> : undefined;
   }

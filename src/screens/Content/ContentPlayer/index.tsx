@@ -3,11 +3,10 @@ import {
   AppText,
   Column,
   EmptyState,
-  ErrorState,
   Header,
+  QueryPlaceholder,
   Screen,
   ScrollBody,
-  Skeleton,
 } from '../../../components';
 import { useSession } from '../../../context/MemberContext';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -39,11 +38,7 @@ export function ContentPlayerScreen({ route }: ScreenProps<'ContentPlayer'>) {
         />
       );
     }
-    return error ? (
-      <ErrorState error={error} onRetry={refetch} />
-    ) : (
-      <Skeleton shape="detail" itemCount={1} />
-    );
+    return <QueryPlaceholder error={error} onRetry={refetch} skeleton="detail" itemCount={1} />;
   }
 
   if (!content) {

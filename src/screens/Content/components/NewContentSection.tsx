@@ -2,14 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useContentList } from '../../../api/content';
 import type { Schemas } from '../../../api/types';
-import {
-  AppText,
-  LoadErrorNotice,
-  Row,
-  SectionHeader,
-  Skeleton,
-  Touchable,
-} from '../../../components';
+import { AppText, Row, SectionHeader, SectionPlaceholder, Touchable } from '../../../components';
 import { radii, spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { formatLength } from '../contentText';
@@ -40,10 +33,12 @@ export function NewContentSection() {
   const openLibrary = () => navigation.navigate('Tabs', { screen: 'StudentContent' });
 
   if (!data) {
-    return error ? (
-      <LoadErrorNotice title="Couldn’t load new lectures." error={error} onRetry={refetch} />
-    ) : (
-      <Skeleton shape="rows" itemCount={1} />
+    return (
+      <SectionPlaceholder
+        errorTitle="Couldn’t load new lectures."
+        error={error}
+        onRetry={refetch}
+      />
     );
   }
   if (data.items.length === 0) {

@@ -3,12 +3,11 @@ import Video from 'lucide-react-native/icons/video';
 import type { Schemas } from '../../../api/types';
 import {
   AddImageButton,
-  AppText,
   Button,
   Card,
-  Column,
   IconButton,
   Row,
+  TitleBlock,
   UploadProgress,
 } from '../../../components';
 import { useAction } from '../../../hooks/useAction';
@@ -61,12 +60,7 @@ export function AttachmentField({ value, onChange }: Props) {
   return (
     <Card>
       <Row>
-        <Column gap="xxs" isFlexible>
-          <AppText variant="strong">Attach</AppText>
-          <AppText variant="caption" color="textSecondary">
-            A picture, or audio or video up to 100 MB
-          </AppText>
-        </Column>
+        <TitleBlock title="Attach" caption="A picture, or audio or video up to 100 MB" />
         <AddImageButton
           label="Attach a picture"
           isIconOnly

@@ -22,7 +22,7 @@ const schema = v.object({
 
 export function AnswerDoubtsScreen({ navigation, route }: ScreenProps<'AnswerDoubts'>) {
   const { questionId, contentId, sourceTitle, copies, openStudentCount } = route.params.group;
-  const answerDoubts = useAnswerDoubts();
+  const answerMutation = useAnswerDoubts();
   const { showToast } = useFeedback();
   const { control, formState, createSubmitHandler } = useAppForm(schema, {
     text: '',
@@ -33,7 +33,7 @@ export function AnswerDoubtsScreen({ navigation, route }: ScreenProps<'AnswerDou
   const isUploading = useIsMutating() > 0 && !formState.isSubmitting;
 
   const sendAnswer = createSubmitHandler(async ({ text, attachment }) => {
-    await answerDoubts.mutateAsync({ questionId, contentId, text, mediaUrl: attachment?.url });
+    await answerMutation.mutateAsync({ questionId, contentId, text, mediaUrl: attachment?.url });
     navigation.goBack();
     showToast('Answer sent');
   });

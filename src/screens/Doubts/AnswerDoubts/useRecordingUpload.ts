@@ -11,7 +11,7 @@ const MAX_RECORDING_BYTES = 100 * MEBIBYTE;
 /** Picks an audio or video file and uploads it. Unmounting cancels the upload. */
 export function useRecordingUpload() {
   const { files } = usePlatform();
-  const upload = useUploadRecording();
+  const uploadMutation = useUploadRecording();
   const controller = useRef<AbortController>(null);
   const [uploadedRatio, setUploadedRatio] = useState(0);
 
@@ -30,8 +30,9 @@ export function useRecordingUpload() {
     const { signal } = controller.current;
     setUploadedRatio(0);
     try {
-      return (await upload.mutateAsync({ kind, file, signal, onUploadProgress: setUploadedRatio }))
-        .url;
+      return (
+        await uploadMutation.mutateAsync({ kind, file, signal, onUploadProgress: setUploadedRatio })
+      ).url;
     } catch (error) {
       if (signal.aborted) {
         return null;
@@ -43,7 +44,7 @@ export function useRecordingUpload() {
   return {
     pickRecording,
     cancelUpload: () => controller.current?.abort(),
-    isUploading: upload.isPending,
+    isUploading: uploadMutation.isPending,
     uploadedRatio,
   };
 }

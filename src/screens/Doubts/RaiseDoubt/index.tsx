@@ -10,7 +10,7 @@ import {
   Header,
   Notice,
   SectionHeader,
-  Skeleton,
+  SectionPlaceholder,
 } from '../../../components';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useAppForm } from '../../../hooks/useAppForm';
@@ -28,9 +28,9 @@ const schema = v.object({
 
 export function RaiseDoubtScreen({ navigation, route }: ScreenProps<'RaiseDoubt'>) {
   const { targetId, attemptId } = route.params;
-  const { data: answers = [], isLoading, isError, refetch } = useDoubtAnswers(targetId);
+  const { data: answers = [], isSuccess, error, refetch } = useDoubtAnswers(targetId);
   const openDoubt = useDoubts({ targetId, status: 'open' }).data?.items[0];
-  const createDoubt = useCreateDoubt();
+  const createMutation = useCreateDoubt();
   const { showToast } = useFeedback();
   const { control, formState, createSubmitHandler } = useAppForm(schema, {
     text: '',
@@ -39,7 +39,7 @@ export function RaiseDoubtScreen({ navigation, route }: ScreenProps<'RaiseDoubt'
 
   const sendDoubt = createSubmitHandler(async values => {
     const target = attemptId ? { questionId: targetId, attemptId } : { contentId: targetId };
-    await createDoubt.mutateAsync({ ...values, ...target });
+    await createMutation.mutateAsync({ ...values, ...target });
     navigation.goBack();
     showToast('Doubt sent to your teacher');
   });
@@ -53,11 +53,11 @@ export function RaiseDoubtScreen({ navigation, route }: ScreenProps<'RaiseDoubt'
       <Card>
         <TargetSummary target={route.params} />
       </Card>
-      {isLoading && <Skeleton shape="rows" itemCount={1} />}
-      {isError && (
-        <Notice
-          message="Couldn’t check for earlier answers."
-          action={{ label: 'Retry', onPress: refetch }}
+      {!isSuccess && (
+        <SectionPlaceholder
+          errorTitle="Couldn’t check for earlier answers."
+          error={error}
+          onRetry={refetch}
         />
       )}
       {answers.length > 0 && (

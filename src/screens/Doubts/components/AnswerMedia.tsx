@@ -5,7 +5,7 @@ import type { Schemas } from '../../../api/types';
 import { Button, RemoteImage } from '../../../components';
 import { useApi } from '../../../context/MemberContext';
 import { radii } from '../../../theme';
-import { PlayerFrame } from '../../Content/ContentPlayer/components/PlaybackView';
+import { PlayerFrame } from '../../Content/ContentPlayer/components/PlayerFrame';
 import { usePlayback } from '../../Content/ContentPlayer/hooks/usePlayback';
 
 const VIDEO_HEIGHT = 180;

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { createApiError } from '../../../../dev/fakeApi/FakeServer';
+import { createFakeApi } from '../../../../dev/fakeApi';
+import { createApiError, createPage } from '../../../../dev/fakeApi/FakeServer';
 import { createExam } from '../../../../dev/fakeApi/fixtures/exams';
 import { pressButton, renderApp, typeText } from '../../../testing/renderApp';
 
-function renderBuilder(params = {}) {
-  return renderApp({ role: 'teacher', screen: 'ExamBuilder', params });
+function renderBuilder(params = {}, server = createFakeApi()) {
+  return renderApp({ role: 'teacher', screen: 'ExamBuilder', params, server });
 }
 
 test('an exam needs a question', async () => {
@@ -28,6 +29,13 @@ test('a refused window is explained in the teacher’s words', async () => {
   );
   await pressButton('Save changes');
   expect(screen.getByText('The test must close after it opens.')).toBeOnTheScreen();
+});
+
+test('an overlapping exam is named', async () => {
+  const server = createFakeApi();
+  server.setRoute('post', '/exams/overlaps', () => createPage([createExam({ title: 'Mock 2' })]));
+  await renderBuilder({ exam: createExam() }, server);
+  expect(screen.getByText(/also have Mock 2/)).toBeOnTheScreen();
 });
 
 test('the preview uses the unsaved marking scheme', async () => {

@@ -9,13 +9,16 @@ import { useInvoiceForm } from './invoiceForm';
 
 export function NewInvoiceScreen({ navigation, route }: ScreenProps<'NewInvoice'>) {
   const { control, createSubmitHandler, formState } = useInvoiceForm(route.params);
-  const creation = useCreateInvoices();
+  const createMutation = useCreateInvoices();
   const { showToast } = useFeedback();
 
   const sendInvoices = createSubmitHandler(async ({ audience, student, batchIds, ...fee }) => {
     const recipients =
       audience === 'student' && student ? { memberIds: [student.id] } : { batchIds };
-    const { createdCount, existingCount } = await creation.mutateAsync({ ...fee, ...recipients });
+    const { createdCount, existingCount } = await createMutation.mutateAsync({
+      ...fee,
+      ...recipients,
+    });
     showToast(
       joinDetails(
         `${formatCount(createdCount, 'invoice')} created`,

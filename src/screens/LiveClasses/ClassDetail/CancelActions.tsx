@@ -7,11 +7,11 @@ import { useAction } from '../../../hooks/useAction';
 
 export function CancelActions({ liveClass }: { liveClass: LiveClass }) {
   const navigation = useNavigation();
-  const cancellation = useCancelLiveClass(liveClass.id);
+  const cancelMutation = useCancelLiveClass(liveClass.id);
   const runAction = useAction();
 
   const cancelClass = (includesFollowing: boolean) =>
-    runAction(() => cancellation.mutateAsync({ includesFollowing }).then(navigation.goBack), {
+    runAction(() => cancelMutation.mutateAsync({ includesFollowing }).then(navigation.goBack), {
       confirmation: {
         title: includesFollowing ? 'Cancel this and all later weeks?' : 'Cancel this class?',
         message: 'Students will no longer see it in their timetable. This can’t be undone.',
@@ -28,6 +28,7 @@ export function CancelActions({ liveClass }: { liveClass: LiveClass }) {
         icon={CalendarX}
         tone="danger"
         title="Cancel this class"
+        trailing={null}
         onPress={() => cancelClass(false)}
       />
       {liveClass.seriesId !== null && (
@@ -35,6 +36,7 @@ export function CancelActions({ liveClass }: { liveClass: LiveClass }) {
           icon={Repeat}
           tone="danger"
           title="Cancel this and later weeks"
+          trailing={null}
           onPress={() => cancelClass(true)}
         />
       )}

@@ -20,6 +20,7 @@ import { useAppServices } from '../../../context/AppContext';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useAppForm } from '../../../hooks/useAppForm';
 import type { ScreenProps } from '../../../navigation/types';
+import { calculateMovedEnd } from '../../../utils/timeWindows';
 import { SubjectField } from '../../Questions/components/SubjectField';
 import { classSchema, createDefaultValues, weekCountSchema } from './classForm';
 import { ClassOverlapNotice } from './ClassOverlapNotice';
@@ -32,8 +33,8 @@ export function LiveClassEditorScreen({ navigation, route }: ScreenProps<'LiveCl
   const { clock } = useAppServices();
   const { showToast } = useFeedback();
   const classrooms = useClassrooms();
-  const creation = useCreateLiveClass();
-  const update = useUpdateLiveClass();
+  const createMutation = useCreateLiveClass();
+  const updateMutation = useUpdateLiveClass();
   const [isWeekly, setIsWeekly] = useState(false);
   const form = useAppForm(classSchema, createDefaultValues(liveClass, clock.getNow()));
   const { control, formState } = form;
@@ -41,9 +42,9 @@ export function LiveClassEditorScreen({ navigation, route }: ScreenProps<'LiveCl
   const parsedWeekCount = v.safeParse(weekCountSchema, form.watch('weekCount'));
 
   function moveClass(newStartsAt: string) {
-    const endMs = Date.parse(newStartsAt) + Date.parse(endsAt) - Date.parse(startsAt);
+    const newEndsAt = calculateMovedEnd(startsAt, endsAt, newStartsAt);
     form.setValue('startsAt', newStartsAt, { shouldDirty: true });
-    form.setValue('endsAt', new Date(endMs).toISOString(), { shouldDirty: true });
+    form.setValue('endsAt', newEndsAt, { shouldDirty: true });
   }
 
   function toggleRepeat(isEnabled: boolean) {
@@ -56,10 +57,10 @@ export function LiveClassEditorScreen({ navigation, route }: ScreenProps<'LiveCl
 
   const saveClass = form.createSubmitHandler(async values => {
     if (liveClass) {
-      await update.mutateAsync({ ...values, id: liveClass.id });
+      await updateMutation.mutateAsync({ ...values, id: liveClass.id });
       showToast('Changes saved');
     } else {
-      await creation.mutateAsync(values);
+      await createMutation.mutateAsync(values);
       showToast(values.weekCount > 1 ? `${values.weekCount} classes scheduled` : 'Class scheduled');
     }
     navigation.goBack();

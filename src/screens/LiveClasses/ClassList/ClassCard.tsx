@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { LiveClass } from '../../../api/liveClasses';
-import { AppText, Badge, Button, Card, Column, Divider, Icon, Row } from '../../../components';
+import { Badge, Button, Column, Row, ScheduleCard } from '../../../components';
 import { useSession } from '../../../context/MemberContext';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useServerNow } from '../../../hooks/useServerNow';
-import { capitalizeFirst, joinDetails } from '../../../utils/text';
+import { joinDetails } from '../../../utils/text';
 import { getOwnAttendanceBadge, getStatusBadge, isPastClass } from '../classStatus';
 import { ClassHero } from '../components/ClassHero';
 import { EnterClassButton } from '../components/EnterClassButton';
@@ -44,31 +43,24 @@ export function ClassCard({
     );
   }
   return (
-    <Card onPress={canOpen ? openClass : undefined}>
-      <Row canWrap>
-        <Badge {...(ownBadge ?? getStatusBadge(liveClass, now))} />
-        {liveClass.subjectName ? <Badge label={liveClass.subjectName} tone="info" /> : null}
-        {liveClass.seriesId !== null && !isPast && <Badge label="Weekly" icon={Repeat} />}
-      </Row>
-      <Column gap="xxs">
-        <AppText variant="heading">{liveClass.title}</AppText>
-        <AppText color="textSecondary">
-          {capitalizeFirst(formatWindow(liveClass.startsAt, liveClass.endsAt))}
-        </AppText>
-      </Column>
-      <Divider />
-      <Row>
-        <AppText variant="caption" color="textSecondary" numberOfLines={2} isFlexible>
-          {joinDetails(
-            liveClass.teacherName,
-            liveClass.classroomName,
-            isStaff &&
-              liveClass.status !== 'scheduled' &&
-              `${liveClass.joinedCount} of ${liveClass.rosterCount} joined`,
-          )}
-        </AppText>
-        {canOpen && <Icon icon={ChevronRight} color="textSecondary" />}
-      </Row>
-    </Card>
+    <ScheduleCard
+      badges={
+        <Row canWrap>
+          <Badge {...(ownBadge ?? getStatusBadge(liveClass, now))} />
+          {liveClass.subjectName ? <Badge label={liveClass.subjectName} tone="info" /> : null}
+          {liveClass.seriesId !== null && !isPast && <Badge label="Weekly" icon={Repeat} />}
+        </Row>
+      }
+      title={liveClass.title}
+      windowText={formatWindow(liveClass.startsAt, liveClass.endsAt)}
+      details={joinDetails(
+        liveClass.teacherName,
+        liveClass.classroomName,
+        isStaff &&
+          liveClass.status !== 'scheduled' &&
+          `${liveClass.joinedCount} of ${liveClass.rosterCount} joined`,
+      )}
+      onPress={canOpen ? openClass : undefined}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useLiveClass, type LiveClass } from '../../../api/liveClasses';
-import { ErrorState, Header, Screen, ScrollBody, Skeleton } from '../../../components';
+import { Header, QueryPlaceholder, Screen, ScrollBody } from '../../../components';
 import { usePlatform } from '../../../context/AppContext';
 import { useSession } from '../../../context/MemberContext';
 import { useIsTakingExam } from '../../../hooks/useIsTakingExam';
@@ -41,7 +41,7 @@ export function LiveClassRoomScreen({ route }: ScreenProps<'LiveClassRoom'>) {
   return (
     <Screen header={<Header title="Live class" isDark />}>
       <ScrollBody>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton shape="detail" />}
+        <QueryPlaceholder error={error} onRetry={refetch} skeleton="detail" />
       </ScrollBody>
     </Screen>
   );

@@ -3,11 +3,9 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useAttendance, type LiveClass } from '../../../api/liveClasses';
 import type { Schemas } from '../../../api/types';
-import { ChipBar, PagedList, SearchField } from '../../../components';
+import { ChipBar, MIN_SEARCHABLE_COUNT, PagedList, SearchField } from '../../../components';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { AttendanceRow } from './AttendanceRow';
-
-const MIN_SEARCHABLE_COUNT = 12;
 
 interface Props {
   liveClass: LiveClass;

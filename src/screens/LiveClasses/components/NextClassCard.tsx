@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Radio from 'lucide-react-native/icons/radio';
 import { useLiveClasses } from '../../../api/liveClasses';
-import { Badge, ListRow, Notice, RowGroup, Skeleton } from '../../../components';
+import { Badge, ListRow, RowGroup, SectionPlaceholder } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { joinDetails } from '../../../utils/text';
@@ -20,10 +20,12 @@ export function NextClassCard() {
   const liveClass = data?.items.find(item => !isPastClass(item, now));
 
   if (!data) {
-    return error ? (
-      <Notice message="Couldn’t load your classes." action={{ label: 'Retry', onPress: refetch }} />
-    ) : (
-      <Skeleton shape="rows" itemCount={1} />
+    return (
+      <SectionPlaceholder
+        errorTitle="Couldn’t load your classes."
+        error={error}
+        onRetry={refetch}
+      />
     );
   }
   if (!liveClass) {

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Radio from 'lucide-react-native/icons/radio';
 import { useLiveClasses, type LiveClass } from '../../../api/liveClasses';
-import { Badge, ListRow, Notice, RowGroup, SectionHeader, Skeleton } from '../../../components';
+import { Badge, ListRow, RowGroup, SectionHeader, SectionPlaceholder } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { joinDetails } from '../../../utils/text';
@@ -52,11 +52,11 @@ export function TodayClassesSection() {
         title="Today’s classes"
         action={{ label: 'Schedule class', onPress: scheduleClass }}
       />
-      {!data && !error && <Skeleton shape="rows" itemCount={1} />}
-      {!data && error && (
-        <Notice
-          message="Couldn’t load today’s classes."
-          action={{ label: 'Retry', onPress: refetch }}
+      {!data && (
+        <SectionPlaceholder
+          errorTitle="Couldn’t load today’s classes."
+          error={error}
+          onRetry={refetch}
         />
       )}
       {data && (

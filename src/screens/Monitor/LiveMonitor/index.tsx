@@ -8,14 +8,13 @@ import {
   Badge,
   ChipBar,
   EmptyState,
-  ErrorState,
   Header,
   IconButton,
   List,
   NoMatchesState,
+  QueryPlaceholder,
   Screen,
   SearchField,
-  Skeleton,
   StaleDataNotice,
   StatRow,
 } from '../../../components';
@@ -50,11 +49,7 @@ export function LiveMonitorScreen({ route }: ScreenProps<'LiveMonitor'>) {
 
   function renderPlaceholder() {
     if (!rows) {
-      return error ? (
-        <ErrorState error={error} onRetry={refetchAll} />
-      ) : (
-        <Skeleton shape="rows" itemCount={7} />
-      );
+      return <QueryPlaceholder error={error} onRetry={refetchAll} skeleton="rows" itemCount={7} />;
     }
     return rows.length > 0 ? (
       <NoMatchesState />

@@ -32,11 +32,11 @@ export function ReadmitSheet(props: Props) {
   const { control, createSubmitHandler } = useAppForm(schema, {
     extraMinutes: row.score === null ? '0' : '10',
   });
-  const readmit = useReadmit();
+  const readmitMutation = useReadmit();
   const { showToast } = useFeedback();
 
   const readmitStudent = createSubmitHandler(async ({ extraMinutes }) => {
-    await readmit.mutateAsync({ attemptId, extraMinutes });
+    await readmitMutation.mutateAsync({ attemptId, extraMinutes });
     showToast(`${row.name} readmitted`);
     onClose();
   });

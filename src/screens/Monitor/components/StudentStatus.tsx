@@ -1,4 +1,4 @@
-import { AppText, Avatar, Badge, Column, Row } from '../../../components';
+import { Avatar, Badge, Row, TitleBlock } from '../../../components';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { formatMarks, formatTimeSpan, joinDetails } from '../../../utils/text';
 import { getStatusBadge, ROW_FILTERS, type MonitorRow } from '../monitorRows';
@@ -22,16 +22,13 @@ export function StudentStatus({ row, questionCount }: { row: MonitorRow; questio
   return (
     <Row gap="md">
       <Avatar name={row.name} tone={row.status === 'locked' ? 'danger' : 'neutral'} />
-      <Column gap="xxs" isFlexible>
-        <AppText variant="strong" numberOfLines={2}>
-          {row.name}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {row.attemptId
-            ? joinDetails(`${row.answeredCount} of ${questionCount}`, timing)
-            : presence}
-        </AppText>
-      </Column>
+      <TitleBlock
+        title={row.name}
+        caption={
+          row.attemptId ? joinDetails(`${row.answeredCount} of ${questionCount}`, timing) : presence
+        }
+        numberOfLines={2}
+      />
       <Badge {...getStatusBadge(row)} />
     </Row>
   );

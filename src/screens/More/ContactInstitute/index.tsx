@@ -17,12 +17,14 @@ import {
 } from '../../../components';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useSession } from '../../../context/MemberContext';
+import { formatPhoneNumber } from '../../../utils/phoneNumbers';
 import { OFFICE_SERVICES } from './officeServices';
 
 export function ContactInstituteScreen() {
   const { name, address, contactEmail, contactPhone } = useSession().institute;
   const { showToast } = useFeedback();
-  const details = [address, contactPhone, contactEmail].filter(Boolean).join('\n');
+  const phoneText = contactPhone && formatPhoneNumber(contactPhone);
+  const details = [address, phoneText, contactEmail].filter(Boolean).join('\n');
 
   function openLink(url: string) {
     Linking.openURL(url).catch(() => showToast('This phone has no app for that.', 'error'));

@@ -11,7 +11,7 @@ import { useNotificationPermission } from './useNotificationPermission';
 export function InboxScreen() {
   const notifications = useNotifications();
   const unreadCount = useUnreadCount();
-  const markAllRead = useMarkAllNotificationsRead();
+  const markAllReadMutation = useMarkAllNotificationsRead();
   const openNotification = useOpenNotification();
   const { isDenied, enableNotifications } = useNotificationPermission();
   const runAction = useAction();
@@ -26,7 +26,7 @@ export function InboxScreen() {
             unreadCount > 0 && (
               <TextButton
                 label="Mark all read"
-                onPress={() => runAction(markAllRead.mutateAsync)}
+                onPress={() => runAction(markAllReadMutation.mutateAsync)}
               />
             )
           }

@@ -25,7 +25,7 @@ export function useNotificationDelivery(): void {
 
   useEffect(() => {
     if (unread && !isTakingExam) {
-      notificationTray.displayNew(unread.items);
+      notificationTray.displayNewNotifications(unread.items);
     }
   }, [dataUpdatedAt, isTakingExam, notificationTray, unread]);
 

@@ -9,14 +9,14 @@ import { getKindDefinition } from '../notificationKinds';
 export function useOpenNotification() {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const markRead = useMarkNotificationRead();
+  const markReadMutation = useMarkNotificationRead();
 
   return function openNotification({ kind, targetId, notificationId }: NotificationPress) {
     if (isExamPlayerOpen(navigation.getState())) {
       return;
     }
     if (notificationId) {
-      markRead.mutate(notificationId);
+      markReadMutation.mutate(notificationId);
     }
     const { getRoute, queryKeys } = getKindDefinition(kind);
     queryKeys.forEach(queryKey => queryClient.invalidateQueries({ queryKey }));

@@ -47,14 +47,16 @@ export function MemberEditorScreen({ navigation, route }: ScreenProps<'MemberEdi
   });
   const { field: role } = useController({ control, name: 'role' });
   const batchChoices = useBatchChoices();
-  const creation = useCreateMember();
-  const update = useUpdateMember();
+  const createMutation = useCreateMember();
+  const updateMutation = useUpdateMember();
   const { showToast } = useFeedback();
   const noun = ROLE_NOUNS[role.value];
 
   const saveMember = createSubmitHandler(async values => {
     const body = { ...values, batchIds: values.role === 'student' ? values.batchIds : [] };
-    await (member ? update.mutateAsync({ id: member.id, ...body }) : creation.mutateAsync(body));
+    await (member
+      ? updateMutation.mutateAsync({ id: member.id, ...body })
+      : createMutation.mutateAsync(body));
     showToast(member ? 'Changes saved' : `${body.name} can now sign in`);
     navigation.goBack();
   });

@@ -18,11 +18,11 @@ interface Props {
 export function MoveStudentsSheet({ fromBatchId, studentCount, onClose }: Props) {
   const { control, createSubmitHandler } = useAppForm(schema, { toBatchId: '' });
   const choices = useBatchChoices().filter(choice => choice.value !== fromBatchId);
-  const move = useMoveStudents();
+  const moveMutation = useMoveStudents();
   const { showToast } = useFeedback();
 
   const moveStudents = createSubmitHandler(async ({ toBatchId }) => {
-    await move.mutateAsync({ fromBatchId, toBatchId });
+    await moveMutation.mutateAsync({ fromBatchId, toBatchId });
     showToast('Students moved');
     onClose();
   });

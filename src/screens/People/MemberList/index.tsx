@@ -24,6 +24,7 @@ import {
 } from '../../../components';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import type { ScreenProps } from '../../../navigation/types';
+import { formatPhoneNumber } from '../../../utils/phoneNumbers';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { useBatchChoices } from '../../Setup/hooks/useBatchChoices';
 import { useBatchNameFormatter } from '../../Setup/hooks/useBatchNameFormatter';
@@ -121,7 +122,7 @@ export function MemberListScreen() {
               title={member.name}
               subtitle={joinDetails(
                 isStudentList && formatBatchNames(member.batchIds),
-                member.phone ?? member.email,
+                member.phone ? formatPhoneNumber(member.phone) : member.email,
               )}
               trailing={member.status === 'inactive' ? <Badge label="Deactivated" /> : undefined}
               onPress={() => navigation.navigate('MemberDetail', { memberId: member.id })}

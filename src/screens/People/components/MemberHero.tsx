@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import type { Schemas } from '../../../api/types';
 import { AppText, Avatar, Badge, Column, HeroCard, Row } from '../../../components';
 import { ROLE_LABELS } from '../../../config/roles';
+import { formatPhoneNumber } from '../../../utils/phoneNumbers';
 
 /** A member's name, contacts and role. Children are further badges. */
 export function MemberHero({
@@ -17,7 +18,9 @@ export function MemberHero({
             {member.name}
           </AppText>
           <AppText variant="caption" color="onDarkSecondary" selectable>
-            {[member.email, member.phone].filter(Boolean).join('\n')}
+            {[member.email, member.phone && formatPhoneNumber(member.phone)]
+              .filter(Boolean)
+              .join('\n')}
           </AppText>
         </Column>
       </Row>

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../../api/types';
-import { AppText, Card, Column, IconButton, Row, TextButton } from '../../../components';
+import { AppText, Card, IconButton, Row, TextButton, TitleBlock } from '../../../components';
 import { radii, spacing, tones } from '../../../theme';
 import { STATUS_STYLES, summarizeStatuses } from '../statusStyles';
 import { StatusMark } from './StatusMark';
@@ -42,17 +42,8 @@ export function PeriodCard({
 }: PropsWithChildren<Props>) {
   return (
     <Card gap="sm" padding="md">
-      <Row gap="xs">
-        <Column gap="xxs" isFlexible style={styles.title}>
-          <AppText variant="heading" role="heading">
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="caption" color="textSecondary">
-              {subtitle}
-            </AppText>
-          ) : null}
-        </Column>
+      <Row gap="xs" style={styles.header}>
+        <TitleBlock title={title} caption={subtitle} variant="heading" role="heading" />
         {onReset && <TextButton label="Today" onPress={onReset} />}
         <IconButton icon={ChevronLeft} label={`Previous ${unit}`} onPress={() => onMove(-1)} />
         <IconButton icon={ChevronRight} label={`Next ${unit}`} onPress={() => onMove(1)} />
@@ -70,7 +61,7 @@ export function PeriodCard({
 }
 
 const styles = StyleSheet.create({
-  title: { paddingLeft: spacing.xs },
+  header: { paddingLeft: spacing.xs },
   legendItem: {
     gap: spacing.xs,
     paddingHorizontal: 7,

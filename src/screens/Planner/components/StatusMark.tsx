@@ -11,8 +11,8 @@ interface Props {
 /** Each status has its own shape as well as its colour. */
 export function StatusMark({ status, isOnDark }: Props) {
   const color = isOnDark ? colors.accentSoft : tones[STATUS_STYLES[status].tone].text;
-  const paint = status === 'draft' ? { borderColor: color } : { backgroundColor: color };
-  return <View style={[styles[status], paint]} />;
+  const colorStyle = status === 'draft' ? { borderColor: color } : { backgroundColor: color };
+  return <View style={[styles[status], colorStyle]} />;
 }
 
 const styles = StyleSheet.create({

@@ -20,7 +20,7 @@ export function TermSheet({
   onClose(): void;
 }) {
   const { showToast } = useFeedback();
-  const updateTerm = useUpdateTerm(batch.id);
+  const updateMutation = useUpdateTerm(batch.id);
   const { control, createSubmitHandler } = useAppForm(schema, {
     term: batch.term,
     termStartsOn: batch.termStartsOn ?? '',
@@ -28,7 +28,7 @@ export function TermSheet({
   });
 
   const saveTerm = createSubmitHandler(async values => {
-    await updateTerm.mutateAsync(values);
+    await updateMutation.mutateAsync(values);
     onClose();
     showToast('Term saved');
   });

@@ -25,11 +25,11 @@ export function usePlannerPeriod({ startsOn, endsOn }: Period, batchId?: string)
     [getDayKey, query.data],
   );
 
-  /** Opens the builder on `dayKey`, or at the next quarter hour if that morning has passed. */
+  /** Opens the builder on `dayKey`, or at the next quarter hour if its default time has passed. */
   function createExam(dayKey: string) {
-    const morning = parseLocalTime(dayKey, DEFAULT_OPENING_TIME).getTime();
-    const nextStep = Math.ceil(clock.getNow() / TIME_STEP_MS) * TIME_STEP_MS;
-    const opensAt = new Date(Math.max(morning, nextStep));
+    const defaultOpeningMs = parseLocalTime(dayKey, DEFAULT_OPENING_TIME).getTime();
+    const nextStepMs = Math.ceil(clock.getNow() / TIME_STEP_MS) * TIME_STEP_MS;
+    const opensAt = new Date(Math.max(defaultOpeningMs, nextStepMs));
     navigation.navigate('ExamBuilder', {
       initialValues: {
         opensAt: opensAt.toISOString(),

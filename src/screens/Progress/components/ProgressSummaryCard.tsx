@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useScoreTrend } from '../../../api/analysis';
+import { useScoreTrend } from '../../../api/progress';
 import { AppText, Badge, Card, Column, Icon, Row, TrendChart } from '../../../components';
 import { formatPercent, formatSignedMarks } from '../../../utils/text';
 import { summarizeTrend } from '../trend';

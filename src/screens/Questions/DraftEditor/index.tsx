@@ -10,11 +10,11 @@ import { PrintedAnswerFields } from './components/PrintedAnswerFields';
 export function DraftEditorScreen({ navigation, route }: ScreenProps<'DraftEditor'>) {
   const { importId, draft } = route.params;
   const form = useQuestionForm(draft);
-  const update = useUpdateDrafts(importId);
+  const updateMutation = useUpdateDrafts(importId);
   const { showToast } = useFeedback();
 
   const saveDraft = form.createSubmitHandler(async values => {
-    await update.mutateAsync({ ...values, draftIds: [draft.id] });
+    await updateMutation.mutateAsync({ ...values, draftIds: [draft.id] });
     showToast('Changes saved');
     navigation.goBack();
   });

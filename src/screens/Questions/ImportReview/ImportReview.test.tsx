@@ -26,7 +26,7 @@ function getLastUpdate(server) {
   return server.listCalls('patch /questions/imports/{id}/drafts').at(-1).body;
 }
 
-test('progress gives way to the drafts when parsing ends', async () => {
+test('the drafts replace the progress card when parsing ends', async () => {
   const { server } = await renderReview({ status: 'parsing', progress: 0.4, drafts: [] });
   expect(screen.getByText('40%')).toBeOnTheScreen();
   server.setRoute('get', '/questions/imports/{id}', () => createQuestionImport());
@@ -40,28 +40,36 @@ test('a scan points to the photo route', async () => {
   expect(screen.getByText('Take a photo')).toBeOnTheScreen();
 });
 
-test('a draft without an answer cannot be ticked', async () => {
+test('a draft without an answer cannot be selected', async () => {
   await renderReview();
   await pressControl('checkbox', /Q2/);
   expect(screen.getByText('Give its answer first.')).toBeOnTheScreen();
 });
 
-test('an answered draft stays under "Needs a look" and joins the count', async () => {
+async function answerFlaggedDraft() {
   await renderReview();
   await pressControl('tab', 'Needs a look 1');
   await pressControl('radio', 'Mark option B correct');
+}
+
+test('an answered draft stays under "Needs a look"', async () => {
+  await answerFlaggedDraft();
   expect(screen.getByText('The unit of work is the')).toBeOnTheScreen();
+});
+
+test('an answered draft is selected', async () => {
+  await answerFlaggedDraft();
   expect(screen.getByText('Add 2 to bank')).toBeOnTheScreen();
 });
 
-test('a tick that fails to save is undone', async () => {
+test('a selection that fails to save is rolled back', async () => {
   const { server } = await renderReview();
   server.setRoute('patch', '/questions/imports/{id}/drafts', () => Promise.reject(new Error()));
   await pressControl('checkbox', /Q1/);
   expect(screen.getByRole('checkbox', { name: /Q1/ })).toBeChecked();
 });
 
-test('setting many sends only the filled fields, for the chosen range', async () => {
+test('a bulk edit sends only the filled fields, for the chosen range', async () => {
   const { server } = await renderReview();
   await pressButton('Set subject, topic and marks');
   await typeText('From no.', '2');

@@ -16,14 +16,22 @@ async function saveQuestion(server) {
   return server.listCalls('patch /questions/{id}')[0].body;
 }
 
-test('a refused field shows its error and keeps its text', async () => {
+async function saveRejectedText() {
   const { server } = await renderEditor();
   server.setRoute('patch', '/questions/{id}', () =>
     Promise.reject(createApiError(422, 'string_too_long', 'text')),
   );
   await typeText('Question', 'A long question');
   await pressButton('Save question');
+}
+
+test('a rejected field shows its error', async () => {
+  await saveRejectedText();
   expect(screen.getByText('This is too long.')).toBeOnTheScreen();
+});
+
+test('a rejected field keeps its text', async () => {
+  await saveRejectedText();
   expect(screen.getByLabelText('Question')).toHaveDisplayValue('A long question');
 });
 

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Row, Touchable } from '../../../components';
 import { colors, radii, sizes } from '../../../theme';
 import { toggleItem } from '../../../utils/arrays';
-import { getOptionLetter } from '../../../utils/text';
+import { getOptionLabel } from '../../../utils/text';
 
 interface Props {
   options: { id: string }[];
@@ -19,7 +19,7 @@ export function AnswerPicker({ options, correct, isMultiple, hasDigitLabels, onC
       <AppText variant="label">{isMultiple ? 'Correct answers' : 'Correct answer'}</AppText>
       <Row canWrap gap="xs" style={styles.choices}>
         {options.map(({ id }, index) => {
-          const label = hasDigitLabels ? String(index + 1) : getOptionLetter(index);
+          const label = getOptionLabel(index, hasDigitLabels);
           const isCorrect = correct.includes(id);
           return (
             <Touchable

@@ -32,3 +32,7 @@ export function ProgressCard({ title, message, ratio }: Props) {
     </HeroCard>
   );
 }
+
+export function PhotoProgressCard() {
+  return <ProgressCard title="Reading your photo" message="You can correct the text next." />;
+}

@@ -12,16 +12,16 @@ export function usePhotoQuestion(subjectId?: string) {
   const navigation = useNavigation();
   const { textRecognizer } = usePlatform();
   const { showToast } = useFeedback();
-  const uploadImage = useUploadImage();
-  const splitText = useSplitRecognizedText();
+  const uploadMutation = useUploadImage();
+  const splitTextMutation = useSplitRecognizedText();
 
   return useApiMutation(async (file: LocalFile) => {
     const [image, recognizedText] = await Promise.all([
-      uploadImage.mutateAsync(file),
+      uploadMutation.mutateAsync(file),
       // The photo is a complete question without its text.
       textRecognizer.recognizeText(file.uri).catch(() => ''),
     ]);
-    const { text, optionTexts } = await splitText.mutateAsync(recognizedText);
+    const { text, optionTexts } = await splitTextMutation.mutateAsync(recognizedText);
     if (!recognizedText) {
       showToast('We couldn’t read any text. The photo is attached.', 'error');
     }

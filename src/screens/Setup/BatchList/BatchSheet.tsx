@@ -1,18 +1,15 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { useClassrooms, useSaveBatch } from '../../../api/institute';
 import type { Schemas } from '../../../api/types';
 import {
+  CreatableSelectField,
   createChoices,
-  Field,
   FormDateField,
   FormSheet,
   FormTextField,
-  IconButton,
   Row,
-  SelectField,
   TextButton,
 } from '../../../components';
 import { useFeedback } from '../../../context/FeedbackContext';
@@ -74,24 +71,15 @@ export function BatchSheet({ batch, onClose }: Props) {
       onClose={onClose}
     >
       <FormTextField control={control} name="name" label="Batch name" autoCapitalize="words" />
-      <Field label="Classroom" error={classroomId.fieldState.error?.message}>
-        <Row>
-          <SelectField
-            label="Classroom"
-            isLabelHidden
-            isFlexible
-            choices={createChoices(classrooms.data)}
-            emptyMessage="No classrooms yet. Add one with the + button."
-            value={classroomId.field.value}
-            onChange={classroomId.field.onChange}
-          />
-          <IconButton
-            icon={Plus}
-            label="New classroom"
-            onPress={() => setIsAddingClassroom(true)}
-          />
-        </Row>
-      </Field>
+      <CreatableSelectField
+        label="Classroom"
+        choices={createChoices(classrooms.data)}
+        emptyMessage="No classrooms yet. Add one with the + button."
+        value={classroomId.field.value}
+        error={classroomId.fieldState.error?.message}
+        createAction={{ label: 'New classroom', onPress: () => setIsAddingClassroom(true) }}
+        onChange={classroomId.field.onChange}
+      />
       <FormTextField
         control={control}
         name="term"

@@ -45,11 +45,11 @@ export function InstituteSettingsScreen({ navigation }: ScreenProps<'InstituteSe
     upiId: institute.upiId ?? '',
   });
   const { data: choices, isError, refetch } = useRegionalChoices();
-  const update = useUpdateInstitute();
+  const updateMutation = useUpdateInstitute();
   const { showToast } = useFeedback();
 
   const saveSettings = createSubmitHandler(async body => {
-    await update.mutateAsync(body);
+    await updateMutation.mutateAsync(body);
     showToast('Settings saved');
     navigation.goBack();
   });

@@ -17,11 +17,11 @@ interface Props {
 }
 
 export function DeleteRecordButton({ collection, record, onDeleted }: Props) {
-  const deletion = useDeleteSetupRecord(collection);
+  const deleteMutation = useDeleteSetupRecord(collection);
   const runAction = useAction();
   const noun = NOUNS[collection];
   const deleteRecord = () =>
-    runAction(() => deletion.mutateAsync(record.id).then(onDeleted), {
+    runAction(() => deleteMutation.mutateAsync(record.id).then(onDeleted), {
       confirmation: {
         title: `Delete ${record.name}?`,
         message: `The ${noun} is removed for everyone. This can’t be undone.`,
@@ -35,7 +35,7 @@ export function DeleteRecordButton({ collection, record, onDeleted }: Props) {
       label={`Delete ${noun}`}
       icon={Trash}
       variant="dangerOutline"
-      isBusy={deletion.isPending}
+      isBusy={deleteMutation.isPending}
       onPress={deleteRecord}
     />
   );

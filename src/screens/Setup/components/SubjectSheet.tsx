@@ -17,15 +17,15 @@ interface Props {
 
 export function SubjectSheet({ subject, onCreated, onClose }: Props) {
   const { control, createSubmitHandler } = useAppForm(schema, { name: subject?.name ?? '' });
-  const creation = useCreateSubject();
-  const renaming = useRenameSubject();
+  const createMutation = useCreateSubject();
+  const renameMutation = useRenameSubject();
   const { showToast } = useFeedback();
 
   const saveSubject = createSubmitHandler(async ({ name }) => {
     if (subject) {
-      await renaming.mutateAsync({ id: subject.id, name });
+      await renameMutation.mutateAsync({ id: subject.id, name });
     } else {
-      const created = await creation.mutateAsync(name);
+      const created = await createMutation.mutateAsync(name);
       onCreated?.(created.id);
     }
     showToast('Subject saved');

@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function ExportSheet({ exam, batchId, onClose }: Props) {
-  const exportTable = useExportAnalysis(exam.id, batchId);
+  const exportMutation = useExportAnalysis(exam.id, batchId);
   const shareCsv = useShareCsv();
   const runAction = useAction();
   return (
@@ -39,12 +39,12 @@ export function ExportSheet({ exam, batchId, onClose }: Props) {
                 accessibilityLabel={`Export: ${row.title}`}
                 variant="soft"
                 isSmall
-                isBusy={exportTable.isPending && exportTable.variables === table}
+                isBusy={exportMutation.isPending && exportMutation.variables === table}
                 onPress={() =>
                   runAction(async () =>
                     shareCsv(
                       `${exam.title} - ${row.title}.csv`,
-                      await exportTable.mutateAsync(table),
+                      await exportMutation.mutateAsync(table),
                     ),
                   )
                 }

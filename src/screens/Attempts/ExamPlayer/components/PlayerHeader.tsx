@@ -8,7 +8,7 @@ import { Countdown } from './Countdown';
 import { Proctor } from './Proctor';
 import { SaveStatus } from './SaveStatus';
 
-/** Below this width the title wraps, so the save status moves beside the progress bar. */
+/** Below this width the title is abbreviated, and the save status moves beside the progress bar. */
 const MIN_TITLE_WIDTH = 160;
 
 export function PlayerHeader({
@@ -21,6 +21,7 @@ export function PlayerHeader({
   const answeredCount = countStatuses(statuses, 'answered', 'answeredReview');
   const [titleWidth, setTitleWidth] = useState(Infinity);
   const isNarrow = titleWidth < MIN_TITLE_WIDTH * useWindowDimensions().fontScale;
+  const position = `${progress.questionIndex + 1} of ${statuses.length}`;
   const saveStatus = <SaveStatus state={state} />;
   return (
     <HeaderBar isDark>
@@ -30,8 +31,15 @@ export function PlayerHeader({
           isFlexible
           onLayout={event => setTitleWidth(event.nativeEvent.layout.width)}
         >
-          <AppText variant="heading" color="onDark" role="heading">
-            Question {progress.questionIndex + 1} of&nbsp;{statuses.length}
+          <AppText
+            variant="heading"
+            color="onDark"
+            role="heading"
+            aria-label={`Question ${position}`}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {isNarrow ? `Q${position}` : `Question ${position}`}
           </AppText>
           {!isNarrow && saveStatus}
         </Column>

@@ -46,7 +46,7 @@ export function IdentityCheck({ exam, onStarted, onBack }: Props) {
       proctoring.deletePhoto(capture.photo);
     }
   });
-  const start = useProctoredStart(exam.id, camera);
+  const startMutation = useProctoredStart(exam.id, camera);
   const isReady = permission === 'granted' && isCompromised !== undefined;
   const passedMark = <Icon icon={CircleCheck} color="success" size={22} />;
 
@@ -63,12 +63,16 @@ export function IdentityCheck({ exam, onStarted, onBack }: Props) {
       footer={
         isReady && (
           <>
-            {start.error && <Notice tone="danger" message={getErrorMessage(start.error)} />}
+            {startMutation.error && (
+              <Notice tone="danger" message={getErrorMessage(startMutation.error)} />
+            )}
             <StartButton
               exam={exam}
               label="Take selfie and start"
-              isBusy={start.isPending}
-              onPress={() => start.mutate(undefined, { onSuccess: ({ id }) => onStarted(id) })}
+              isBusy={startMutation.isPending}
+              onPress={() =>
+                startMutation.mutate(undefined, { onSuccess: ({ id }) => onStarted(id) })
+              }
             />
           </>
         )

@@ -13,12 +13,12 @@ import { calculateRetryDelay, shouldRetryUnavailable } from '../../../../utils/b
 export function useProctoredStart(examId: string, camera: RefObject<FaceCameraHandle | null>) {
   const api = useApi();
   const { files, proctoring } = usePlatform();
-  const upload = useMutation({
+  const uploadMutation = useMutation({
     mutationFn: (photo: LocalFile) => uploadImage(api, files, photo),
     retry: shouldRetryUnavailable,
     retryDelay: calculateRetryDelay,
   });
-  const start = useStartAttempt();
+  const startMutation = useStartAttempt();
 
   async function startWithSelfie() {
     const capture = await camera.current?.captureFaces().catch(() => undefined);
@@ -32,8 +32,8 @@ export function useProctoredStart(examId: string, camera: RefObject<FaceCameraHa
           `The selfie needs one face: faceCount=${capture.faceCount}`,
         );
       }
-      const { url } = await upload.mutateAsync(capture.photo);
-      return await start.mutateAsync({ examId, selfieUrl: url });
+      const { url } = await uploadMutation.mutateAsync(capture.photo);
+      return await startMutation.mutateAsync({ examId, selfieUrl: url });
     } finally {
       proctoring.deletePhoto(capture.photo);
     }

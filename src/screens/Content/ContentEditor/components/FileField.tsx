@@ -2,7 +2,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../../../api/errorMessages';
-import { AppText, Column, Field, fieldStyles, IconTile, Touchable } from '../../../../components';
+import { Field, fieldStyles, IconTile, TitleBlock, Touchable } from '../../../../components';
 import { spacing } from '../../../../theme';
 import { formatFileSize } from '../../../../utils/fileSizes';
 import { joinDetails } from '../../../../utils/text';
@@ -50,16 +50,15 @@ export function FileField({ form, kind }: { form: ContentForm; kind: FileKind })
         ]}
       >
         <IconTile icon={file ? CONTENT_KINDS[kind].icon : CloudUpload} tone="accent" />
-        <Column gap="xxs" isFlexible>
-          <AppText variant="strong" numberOfLines={2}>
-            {file?.name ?? 'Choose a file'}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {file
+        <TitleBlock
+          title={file?.name ?? 'Choose a file'}
+          caption={
+            file
               ? joinDetails(formatFileSize(file.sizeBytes), 'Tap to change')
-              : `${FORMAT_NAMES[kind]}, up to ${formatFileSize(MAX_BYTES_BY_KIND[kind])}`}
-          </AppText>
-        </Column>
+              : `${FORMAT_NAMES[kind]}, up to ${formatFileSize(MAX_BYTES_BY_KIND[kind])}`
+          }
+          numberOfLines={2}
+        />
       </Touchable>
     </Field>
   );

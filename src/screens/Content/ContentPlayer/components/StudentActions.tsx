@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { Schemas } from '../../../../api/types';
-import { AppText, Button, Card, Column, IconButton, IconTile, Row } from '../../../../components';
+import { Button, Card, IconButton, IconTile, Row, TitleBlock } from '../../../../components';
 import { formatFileSize } from '../../../../utils/fileSizes';
 import { joinDetails } from '../../../../utils/text';
 import { DownloadProgress } from '../../components/DownloadProgress';
@@ -19,14 +19,10 @@ export function StudentActions({ content }: { content: Schemas['ContentSummary']
           icon={isComplete ? CircleCheck : HardDrive}
           tone={isComplete ? 'success' : 'neutral'}
         />
-        <Column gap="xxs" isFlexible>
-          <AppText variant="strong">
-            {download ? describeDownload(download) : 'Keep it offline'}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {joinDetails(formatFileSize(content.sizeBytes), isComplete && 'Opens offline')}
-          </AppText>
-        </Column>
+        <TitleBlock
+          title={download ? describeDownload(download) : 'Keep it offline'}
+          caption={joinDetails(formatFileSize(content.sizeBytes), isComplete && 'Opens offline')}
+        />
         {download ? (
           <IconButton {...nextAction} />
         ) : (

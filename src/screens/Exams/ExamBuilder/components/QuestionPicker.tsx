@@ -31,12 +31,12 @@ interface Props {
 export function QuestionPicker({ selectedIds, onChange, onClose }: Props) {
   const { filters, setFilters, appliedFilters, isFiltered } = useQuestionFilters();
   const questions = useQuestions(appliedFilters);
-  const fetchIds = useFetchQuestionIds();
+  const fetchIdsMutation = useFetchQuestionIds();
   const runAction = useAction();
   const matchCount = questions.data?.totalCount ?? 0;
 
   async function selectAllMatches() {
-    const { ids } = await fetchIds.mutateAsync(appliedFilters);
+    const { ids } = await fetchIdsMutation.mutateAsync(appliedFilters);
     onChange([...new Set([...selectedIds, ...ids])]);
   }
 
@@ -56,12 +56,12 @@ export function QuestionPicker({ selectedIds, onChange, onClose }: Props) {
         <Button
           label={`Select all ${matchCount}`}
           variant="outline"
-          isBusy={fetchIds.isPending}
+          isBusy={fetchIdsMutation.isPending}
           isFlexible
           onPress={() => runAction(selectAllMatches)}
         />
       )}
-      <Button label="Done" isDisabled={fetchIds.isPending} isFlexible onPress={onClose} />
+      <Button label="Done" isDisabled={fetchIdsMutation.isPending} isFlexible onPress={onClose} />
     </Row>
   );
 

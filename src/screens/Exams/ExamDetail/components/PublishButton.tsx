@@ -6,18 +6,18 @@ import { useFormatters } from '../../../../hooks/useFormatters';
 import { useBatchNameFormatter } from '../../../Setup/hooks/useBatchNameFormatter';
 
 export function PublishButton({ exam }: { exam: Schemas['ExamResponse'] }) {
-  const publish = useExamTransition('publish');
+  const publishMutation = useExamTransition('publish');
   const runAction = useAction();
   const formatBatchNames = useBatchNameFormatter();
   const { formatWindow } = useFormatters();
 
   function publishExam() {
     const message = `Students in ${formatBatchNames(exam.batchIds)} can take it ${formatWindow(exam.opensAt, exam.closesAt)}.`;
-    runAction(() => publish.mutateAsync(exam.id), {
+    runAction(() => publishMutation.mutateAsync(exam.id), {
       confirmation: { title: 'Publish this test?', message, confirmLabel: 'Publish' },
       successMessage: 'Test published',
     });
   }
 
-  return <Button label="Publish test" isBusy={publish.isPending} onPress={publishExam} />;
+  return <Button label="Publish test" isBusy={publishMutation.isPending} onPress={publishExam} />;
 }

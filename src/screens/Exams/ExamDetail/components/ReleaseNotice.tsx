@@ -14,11 +14,11 @@ const RELEASE_DIALOG: DialogOptions = {
 
 export function ReleaseNotice({ examId }: { examId: string }) {
   const { data: status } = useReleaseStatus(examId);
-  const release = useExamTransition('release');
+  const releaseMutation = useExamTransition('release');
   const runAction = useAction();
   const { formatDateTime } = useFormatters();
   const releaseNow = () =>
-    runAction(() => release.mutateAsync(examId), {
+    runAction(() => releaseMutation.mutateAsync(examId), {
       confirmation: RELEASE_DIALOG,
       successMessage: 'Solutions released',
     });

@@ -4,6 +4,7 @@ import type { Schemas } from '../../../../api/types';
 import { AppText, DateField, FormDateField, FormSheet } from '../../../../components';
 import { useFeedback } from '../../../../context/FeedbackContext';
 import { useAppForm } from '../../../../hooks/useAppForm';
+import { calculateMovedEnd } from '../../../../utils/timeWindows';
 import { OverlapNotice } from '../../components/OverlapNotice';
 
 const schema = v.object({ opensAt: v.string(), closesAt: v.string() });
@@ -24,19 +25,18 @@ function describeEffect({ hasAttempts, status }: Schemas['ExamResponse']): strin
 
 export function RescheduleSheet({ exam, onClose }: Props) {
   const { showToast } = useFeedback();
-  const reschedule = useRescheduleExam(exam.id);
+  const rescheduleMutation = useRescheduleExam(exam.id);
   const form = useAppForm(schema, { opensAt: exam.opensAt, closesAt: exam.closesAt });
   const { opensAt, closesAt } = form.watch();
 
   function moveWindow(newOpensAt: string) {
-    const windowMs = Date.parse(closesAt) - Date.parse(opensAt);
-    const newClosesAt = new Date(Date.parse(newOpensAt) + windowMs).toISOString();
+    const newClosesAt = calculateMovedEnd(opensAt, closesAt, newOpensAt);
     form.setValue('opensAt', newOpensAt, { shouldDirty: true });
     form.setValue('closesAt', newClosesAt, { shouldDirty: true });
   }
 
   const saveWindow = form.createSubmitHandler(async values => {
-    await reschedule.mutateAsync(values);
+    await rescheduleMutation.mutateAsync(values);
     onClose();
     showToast('Test rescheduled');
   });

@@ -16,13 +16,13 @@ import { RescheduleSheet } from './RescheduleSheet';
 export function ScheduleSection({ exam }: { exam: Schemas['ExamResponse'] }) {
   const navigation = useNavigation();
   const { showToast } = useFeedback();
-  const fetchValues = useFetchDuplicateValues();
+  const duplicateMutation = useFetchDuplicateValues();
   const runAction = useAction();
   const [isRescheduling, setIsRescheduling] = useState(false);
   const isWindowFixed = exam.hasAttempts && exam.releasedAt !== null;
 
   async function duplicateExam() {
-    const values = await fetchValues.mutateAsync(exam.id);
+    const values = await duplicateMutation.mutateAsync(exam.id);
     navigation.navigate('ExamBuilder', { initialValues: { ...exam, ...values } });
     const deletedCount = exam.questionIds.length - values.questionIds.length;
     if (deletedCount > 0) {
@@ -48,7 +48,7 @@ export function ScheduleSection({ exam }: { exam: Schemas['ExamResponse'] }) {
           icon={Copy}
           variant="outline"
           isFlexible
-          isBusy={fetchValues.isPending}
+          isBusy={duplicateMutation.isPending}
           onPress={() => runAction(duplicateExam)}
         />
       </Row>

@@ -20,11 +20,11 @@ export function EditInvoiceSheet({
     amount: formatAmountInput(invoice.amount),
     dueDate: invoice.dueDate,
   });
-  const update = useUpdateInvoice(invoice.id);
+  const updateMutation = useUpdateInvoice(invoice.id);
   const { showToast } = useFeedback();
 
   const saveInvoice = createSubmitHandler(async body => {
-    await update.mutateAsync(body);
+    await updateMutation.mutateAsync(body);
     showToast('Invoice corrected');
     onClose();
   });

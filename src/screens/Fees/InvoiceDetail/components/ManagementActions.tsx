@@ -14,14 +14,14 @@ import { EditInvoiceSheet } from './EditInvoiceSheet';
 export function ManagementActions({ invoice }: { invoice: Schemas['InvoiceDetail'] }) {
   const navigation = useNavigation();
   const [isEditing, setIsEditing] = useState(false);
-  const cancellation = useCancelInvoice(invoice.id);
+  const cancelMutation = useCancelInvoice(invoice.id);
   const runAction = useAction();
   const { memberId, memberName, cancellableGroupCount } = invoice;
   const isCancellable = isPayable(invoice) && invoice.payments.length === 0;
   const groupText = formatCount(cancellableGroupCount, 'invoice');
 
   const cancelInvoice = () =>
-    runAction(() => cancellation.mutateAsync('cancel'), {
+    runAction(() => cancelMutation.mutateAsync('cancel'), {
       confirmation: {
         title: 'Cancel this invoice?',
         message: `${memberName} will no longer owe it. This can’t be undone.`,
@@ -32,7 +32,7 @@ export function ManagementActions({ invoice }: { invoice: Schemas['InvoiceDetail
       successMessage: 'Invoice cancelled',
     });
   const cancelGroup = () =>
-    runAction(() => cancellation.mutateAsync('cancel-group'), {
+    runAction(() => cancelMutation.mutateAsync('cancel-group'), {
       confirmation: {
         title: `Cancel ${groupText}?`,
         message:

@@ -44,13 +44,13 @@ export function PaySheet({
   });
   const { field: method } = useController({ control, name: 'method' });
   const optionsQuery = usePaymentOptions();
-  const payment = useStartPayment(invoice.id);
+  const paymentMutation = useStartPayment(invoice.id);
   const { formatMoney } = useFormatters();
   const { showToast } = useFeedback();
   const isCard = method.value === 'card';
 
   const startPayment = createSubmitHandler(async body => {
-    const { checkoutUrl } = await payment.mutateAsync(body);
+    const { checkoutUrl } = await paymentMutation.mutateAsync(body);
     if (checkoutUrl) {
       await Linking.openURL(checkoutUrl);
     } else {

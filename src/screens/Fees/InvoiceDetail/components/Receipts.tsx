@@ -16,7 +16,7 @@ function ReceiptRow({
   invoiceId: string;
   payment: Schemas['PaymentResponse'];
 }) {
-  const receipt = useFetchReceipt(invoiceId);
+  const receiptMutation = useFetchReceipt(invoiceId);
   const { files } = usePlatform();
   const { formatMoney, formatDate } = useFormatters();
   const runAction = useAction();
@@ -24,7 +24,7 @@ function ReceiptRow({
 
   const shareReceipt = () =>
     runAction(async () => {
-      const text = await receipt.mutateAsync(payment.id);
+      const text = await receiptMutation.mutateAsync(payment.id);
       await files.shareTextFile({ name: `${name}.html`, mimeType: 'text/html', text });
     });
 
@@ -42,7 +42,7 @@ function ReceiptRow({
         <IconButton
           icon={Share2}
           label={`Share: ${name}`}
-          isBusy={receipt.isPending}
+          isBusy={receiptMutation.isPending}
           onPress={shareReceipt}
         />
       }

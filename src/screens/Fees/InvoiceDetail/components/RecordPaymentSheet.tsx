@@ -34,7 +34,7 @@ export function RecordPaymentSheet({
   const { field: method } = useController({ control, name: 'method' });
   // A retry after a lost response must not record the payment twice.
   const [idempotencyKey] = useState(generateId);
-  const recording = useRecordPayment(invoice.id);
+  const recordMutation = useRecordPayment(invoice.id);
   const { formatMoney } = useFormatters();
   const { requestConfirmation, showToast } = useFeedback();
 
@@ -45,7 +45,7 @@ export function RecordPaymentSheet({
       confirmLabel: 'Record',
     });
     if (isConfirmed) {
-      await recording.mutateAsync({ ...values, idempotencyKey });
+      await recordMutation.mutateAsync({ ...values, idempotencyKey });
       showToast('Payment recorded');
       onClose();
     }

@@ -17,11 +17,11 @@ interface Props {
 
 function RejectionSheet({ invoiceId, transfer, onClose }: Props & { onClose(): void }) {
   const { control, createSubmitHandler } = useAppForm(schema, { reason: '' });
-  const rejection = useRejectTransfer(invoiceId, transfer.id);
+  const rejectMutation = useRejectTransfer(invoiceId, transfer.id);
   const { showToast } = useFeedback();
 
   const rejectTransfer = createSubmitHandler(async body => {
-    await rejection.mutateAsync(body);
+    await rejectMutation.mutateAsync(body);
     showToast('Payment rejected');
     onClose();
   });
@@ -48,12 +48,12 @@ function RejectionSheet({ invoiceId, transfer, onClose }: Props & { onClose(): v
 /** The buttons with which management answers a transfer that a student reported. */
 export function TransferDecision({ invoiceId, transfer }: Props) {
   const [isRejecting, setIsRejecting] = useState(false);
-  const confirmation = useConfirmTransfer(invoiceId, transfer.id);
+  const confirmMutation = useConfirmTransfer(invoiceId, transfer.id);
   const { formatMoney } = useFormatters();
   const runAction = useAction();
 
   const confirmTransfer = () =>
-    runAction(() => confirmation.mutateAsync(), {
+    runAction(() => confirmMutation.mutateAsync(), {
       confirmation: {
         title: `Did ${formatMoney(transfer.amount)} arrive?`,
         message:
@@ -68,7 +68,7 @@ export function TransferDecision({ invoiceId, transfer }: Props) {
       <Button label="Reject" variant="dangerOutline" onPress={() => setIsRejecting(true)} />
       <Button
         label="Confirm payment"
-        isBusy={confirmation.isPending}
+        isBusy={confirmMutation.isPending}
         isFlexible
         onPress={confirmTransfer}
       />

@@ -15,6 +15,7 @@ import {
   Sheet,
 } from '../../../../components';
 import { useDebouncedValue } from '../../../../hooks/useDebouncedValue';
+import { formatPhoneNumber } from '../../../../utils/phoneNumbers';
 import { joinDetails } from '../../../../utils/text';
 import { NO_BATCHES_MESSAGE, useBatchChoices } from '../../../Setup/hooks/useBatchChoices';
 import type { InvoiceFormControl } from '../invoiceForm';
@@ -49,7 +50,10 @@ function StudentSheet({ onSelect, onClose }: SheetProps) {
                 key={student.id}
                 leading={<Avatar name={student.name} tone="info" />}
                 title={student.name}
-                subtitle={joinDetails(student.email, student.phone)}
+                subtitle={joinDetails(
+                  student.email,
+                  student.phone && formatPhoneNumber(student.phone),
+                )}
                 trailing={null}
                 onPress={() => {
                   onSelect(student);

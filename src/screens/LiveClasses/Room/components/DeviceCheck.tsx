@@ -62,7 +62,7 @@ export function DeviceCheck({ liveClass, localMedia, onStarted }: Props) {
   const { VideoView } = usePlatform().liveMedia;
   const { tracks, facing } = useStore(localMedia.state);
   const { height } = useWindowDimensions();
-  const start = useLiveClassTransition(liveClass.id, 'start');
+  const startMutation = useLiveClassTransition(liveClass.id, 'start');
   const scheduledDay = useFormatters().formatDay(liveClass.startsAt);
   const isOtherDay = liveClass.status === 'scheduled' && scheduledDay !== 'today';
 
@@ -77,12 +77,16 @@ export function DeviceCheck({ liveClass, localMedia, onStarted }: Props) {
       footer={
         <>
           {isOtherDay && <Notice message={`This class is scheduled for ${scheduledDay}.`} />}
-          {start.error && <Notice tone="danger" message={getErrorMessage(start.error)} />}
+          {startMutation.error && (
+            <Notice tone="danger" message={getErrorMessage(startMutation.error)} />
+          )}
           <Button
             label={liveClass.status === 'live' ? 'Rejoin class' : 'Start class'}
-            isBusy={start.isPending}
+            isBusy={startMutation.isPending}
             onPress={() =>
-              start.mutate(undefined, { onSuccess: ({ teacherId }) => onStarted(teacherId) })
+              startMutation.mutate(undefined, {
+                onSuccess: ({ teacherId }) => onStarted(teacherId),
+              })
             }
           />
         </>

@@ -5,7 +5,7 @@ import { useStore } from '../../../../hooks/useStore';
 import type { RoomProps } from '../types';
 import { CaptureNotice } from './CaptureNotice';
 
-/** The most pressing notice, if any. */
+/** The highest-priority notice, if any. */
 export function RoomNotices({
   session,
   room,

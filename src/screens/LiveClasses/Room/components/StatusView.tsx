@@ -51,11 +51,18 @@ export function StatusView({ liveClass, phase }: { liveClass: LiveClass; phase: 
   function describePhase(): Description {
     switch (phase) {
       case 'waiting':
-        return {
-          icon: Clock,
-          title: isPastClass(liveClass, now) ? 'This class wasn’t held' : 'Waiting for the teacher',
-          message: `It’s scheduled for ${formatDateTime(liveClass.startsAt)}. Stay here and you’ll join, muted, when it starts.`,
-        };
+        return isPastClass(liveClass, now)
+          ? {
+              icon: CalendarX,
+              title: 'This class wasn’t held',
+              message: `It was scheduled for ${formatDateTime(liveClass.startsAt)}.`,
+              action: closeAction,
+            }
+          : {
+              icon: Clock,
+              title: 'Waiting for the teacher',
+              message: `It’s scheduled for ${formatDateTime(liveClass.startsAt)}. Stay here and you’ll join, muted, when it starts.`,
+            };
       case 'ended':
         return { icon: CircleCheck, title: 'The class has ended', ...describeEnd() };
       case 'removed':

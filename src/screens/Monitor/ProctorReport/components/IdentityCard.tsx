@@ -55,7 +55,7 @@ export function IdentityCard({
   attemptId: string;
   report: Schemas['ProctorReport'];
 }) {
-  const review = useReviewIdentity(attemptId);
+  const reviewMutation = useReviewIdentity(attemptId);
   const runAction = useAction();
   const { identity } = report.student;
 
@@ -63,9 +63,11 @@ export function IdentityCard({
     return {
       isFlexible: true,
       isDisabled: identity === verdict,
-      isBusy: review.isPending && review.variables === verdict,
+      isBusy: reviewMutation.isPending && reviewMutation.variables === verdict,
       onPress: () =>
-        runAction(() => review.mutateAsync(verdict), { successMessage: `Identity ${verdict}` }),
+        runAction(() => reviewMutation.mutateAsync(verdict), {
+          successMessage: `Identity ${verdict}`,
+        }),
     };
   }
 

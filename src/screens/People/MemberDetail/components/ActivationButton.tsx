@@ -7,15 +7,15 @@ import { useAction } from '../../../../hooks/useAction';
 
 export function ActivationButton({ member }: { member: Schemas['MemberResponse'] }) {
   const { id, name, status } = member;
-  const update = useUpdateMember();
+  const updateMutation = useUpdateMember();
   const runAction = useAction();
 
   const reactivateMember = () =>
-    runAction(() => update.mutateAsync({ id, status: 'active' }), {
+    runAction(() => updateMutation.mutateAsync({ id, status: 'active' }), {
       successMessage: `${name} can sign in again`,
     });
   const deactivateMember = () =>
-    runAction(() => update.mutateAsync({ id, status: 'inactive' }), {
+    runAction(() => updateMutation.mutateAsync({ id, status: 'inactive' }), {
       confirmation: {
         title: `Deactivate ${name}?`,
         message:
@@ -31,7 +31,7 @@ export function ActivationButton({ member }: { member: Schemas['MemberResponse']
       label="Deactivate"
       icon={UserX}
       variant="dangerOutline"
-      isBusy={update.isPending}
+      isBusy={updateMutation.isPending}
       onPress={deactivateMember}
     />
   ) : (
@@ -39,7 +39,7 @@ export function ActivationButton({ member }: { member: Schemas['MemberResponse']
       label="Reactivate"
       icon={UserCheck}
       variant="outline"
-      isBusy={update.isPending}
+      isBusy={updateMutation.isPending}
       onPress={reactivateMember}
     />
   );

@@ -3,7 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Upload from 'lucide-react-native/icons/upload';
-import { useFetchStudentTemplate } from '../../../../api/members';
+import { useFetchStudentTemplate } from '../../../../api/studentImports';
 import {
   Button,
   EmptyState,
@@ -17,11 +17,11 @@ import { useAction } from '../../../../hooks/useAction';
 import { useShareCsv } from '../../../../hooks/useShareCsv';
 
 export function ImportIntro({ onChooseFile }: { onChooseFile(): unknown }) {
-  const template = useFetchStudentTemplate();
+  const templateMutation = useFetchStudentTemplate();
   const shareCsv = useShareCsv();
   const runAction = useAction();
   const shareTemplate = () =>
-    runAction(async () => shareCsv('Student list.csv', await template.mutateAsync()));
+    runAction(async () => shareCsv('Student list.csv', await templateMutation.mutateAsync()));
 
   return (
     <Screen

@@ -5,7 +5,7 @@ import {
   useImportStudents,
   useStudentImportPreview,
   type StudentImportRequest,
-} from '../../../../api/members';
+} from '../../../../api/studentImports';
 import type { Schemas } from '../../../../api/types';
 import {
   Button,

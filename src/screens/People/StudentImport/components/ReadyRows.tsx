@@ -1,5 +1,6 @@
 import type { Schemas } from '../../../../api/types';
 import { AppText, Badge, ListRow, Notice, RowGroup } from '../../../../components';
+import { formatPhoneNumber } from '../../../../utils/phoneNumbers';
 import { formatCount, joinDetails } from '../../../../utils/text';
 import { useBatchNameFormatter } from '../../../Setup/hooks/useBatchNameFormatter';
 
@@ -23,7 +24,7 @@ export function ReadyRows({ preview: { sampleRows, importedCount }, defaultBatch
             title={name}
             subtitle={joinDetails(
               email,
-              phone,
+              phone && formatPhoneNumber(phone),
               formatBatchNames(batchIds.length > 0 ? batchIds : defaultBatchIds),
             )}
             trailing={<Badge label={`Row ${rowNumber}`} tone="success" />}

@@ -11,7 +11,7 @@ import { usePlatform } from '../../../../context/AppContext';
 import { useAction } from '../../../../hooks/useAction';
 import { useShareCsv } from '../../../../hooks/useShareCsv';
 import type { DocumentKind } from '../../../../platform/files';
-import { ProgressCard } from '../../components/ProgressCard';
+import { PhotoProgressCard, ProgressCard } from '../../components/ProgressCard';
 import { SubjectField } from '../../components/SubjectField';
 import { usePhotoQuestion } from '../../hooks/usePhotoQuestion';
 
@@ -24,9 +24,9 @@ export function ImportSources({ initialSubjectId }: { initialSubjectId?: string 
   const [isSubjectRequired, setIsSubjectRequired] = useState(false);
   const [isPickingPhoto, setIsPickingPhoto] = useState(false);
   const [uploadRatio, setUploadRatio] = useState(0);
-  const upload = useUploadQuestionFile(setUploadRatio);
-  const photo = usePhotoQuestion(subjectId);
-  const template = useFetchQuestionTemplate();
+  const uploadMutation = useUploadQuestionFile(setUploadRatio);
+  const photoMutation = usePhotoQuestion(subjectId);
+  const templateMutation = useFetchQuestionTemplate();
   const shareCsv = useShareCsv();
   const runAction = useAction();
 
@@ -40,23 +40,23 @@ export function ImportSources({ initialSubjectId }: { initialSubjectId?: string 
       return;
     }
     setUploadRatio(0);
-    const { id } = await upload.mutateAsync({ file, subjectId });
+    const { id } = await uploadMutation.mutateAsync({ file, subjectId });
     if (navigation.isFocused()) {
       navigation.navigate('ImportReview', { importId: id });
     }
   }
 
-  if (upload.isPending) {
+  if (uploadMutation.isPending) {
     return (
       <ProgressCard
         title="Sending your file"
-        message={upload.variables.file.name}
+        message={uploadMutation.variables.file.name}
         ratio={uploadRatio}
       />
     );
   }
-  if (photo.isPending) {
-    return <ProgressCard title="Reading your photo" message="You can correct the text next." />;
+  if (photoMutation.isPending) {
+    return <PhotoProgressCard />;
   }
   return (
     <>
@@ -96,13 +96,18 @@ export function ImportSources({ initialSubjectId }: { initialSubjectId?: string 
         label="Share the spreadsheet template"
         icon={Share2}
         variant="outline"
-        isBusy={template.isPending}
+        isBusy={templateMutation.isPending}
         onPress={() =>
-          runAction(async () => shareCsv('question-template.csv', await template.mutateAsync()))
+          runAction(async () =>
+            shareCsv('question-template.csv', await templateMutation.mutateAsync()),
+          )
         }
       />
       {isPickingPhoto && (
-        <ImageSourceSheet onPick={photo.mutateAsync} onClose={() => setIsPickingPhoto(false)} />
+        <ImageSourceSheet
+          onPick={photoMutation.mutateAsync}
+          onClose={() => setIsPickingPhoto(false)}
+        />
       )}
     </>
   );

@@ -10,11 +10,11 @@ const schema = v.object({ text: requireText('Paste or type the answers.') });
 
 export function AnswerKeySheet({ importId, onClose }: { importId: string; onClose(): void }) {
   const { control, createSubmitHandler, reset, setError } = useAppForm(schema, { text: '' });
-  const applyKey = useApplyAnswerKey(importId);
+  const answerKeyMutation = useApplyAnswerKey(importId);
   const { showToast } = useFeedback();
 
   const applyAnswers = createSubmitHandler(async ({ text }) => {
-    const { drafts, unusedEntries } = await applyKey.mutateAsync(text);
+    const { drafts, unusedEntries } = await answerKeyMutation.mutateAsync(text);
     const summary = `${formatCount(drafts.length, 'answer')} filled in`;
     if (unusedEntries.length > 0) {
       reset({ text });

@@ -58,7 +58,7 @@ export function BulkEditSheet({ importId, drafts, onClose }: Props) {
     position => drafts[Number(position) - 1],
   );
   const subjects = useSubjects();
-  const update = useUpdateDrafts(importId);
+  const updateMutation = useUpdateDrafts(importId);
   const { showToast } = useFeedback();
 
   const applyChanges = createSubmitHandler(async ({ first, last, isSelectedOnly, ...fields }) => {
@@ -67,7 +67,7 @@ export function BulkEditSheet({ importId, drafts, onClose }: Props) {
       .filter(draft => draft.isSelected || !isSelectedOnly)
       .map(draft => draft.id);
     const changes = Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== ''));
-    const result = await update.mutateAsync({ ...changes, draftIds });
+    const result = await updateMutation.mutateAsync({ ...changes, draftIds });
     onClose();
     showToast(`${formatCount(result.drafts.length, 'question')} updated`);
   });

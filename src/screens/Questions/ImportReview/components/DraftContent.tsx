@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Draft } from '../../../../api/questionImports';
 import { AppText, Badge, Column, Icon, RemoteImage, RichText, Row } from '../../../../components';
 import { colors, radii, spacing, tones } from '../../../../theme';
-import { getOptionLetter } from '../../../../utils/text';
+import { getOptionLabel, getOptionLetter } from '../../../../utils/text';
 
 function OptionChips({ draft }: { draft: Draft }) {
   return (
@@ -46,10 +46,9 @@ function OptionChips({ draft }: { draft: Draft }) {
 }
 
 function formatAnswer({ type, options, correct, hasDigitLabels }: Draft): string {
-  const labels = options.flatMap(({ id }, index) => {
-    const label = hasDigitLabels ? String(index + 1) : getOptionLetter(index);
-    return correct.includes(id) ? label : [];
-  });
+  const labels = options.flatMap(({ id }, index) =>
+    correct.includes(id) ? getOptionLabel(index, hasDigitLabels) : [],
+  );
   return (type === 'numeric' ? correct : labels).join(', ');
 }
 

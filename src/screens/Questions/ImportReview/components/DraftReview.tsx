@@ -45,7 +45,7 @@ export function DraftReview({ questionImport, isStale, onRefresh }: Props) {
   const { visibleDrafts, chipBarProps } = useDraftFilter(drafts);
   const [expandedById, setExpandedById] = useState<Record<number, boolean>>({});
   const [isBulkEditing, setIsBulkEditing] = useState(false);
-  const update = useUpdateDrafts(importId);
+  const updateMutation = useUpdateDrafts(importId);
   const runAction = useAction();
 
   const selectableDrafts = visibleDrafts.filter(draft => !draft.questionId && !draft.errorCode);
@@ -53,7 +53,7 @@ export function DraftReview({ questionImport, isStale, onRefresh }: Props) {
 
   function changeDrafts(targets: Draft[], changes: DraftChanges) {
     return runAction(() =>
-      update.mutateAsync({ ...changes, draftIds: targets.map(({ id }) => id) }),
+      updateMutation.mutateAsync({ ...changes, draftIds: targets.map(({ id }) => id) }),
     );
   }
 
@@ -67,7 +67,7 @@ export function DraftReview({ questionImport, isStale, onRefresh }: Props) {
         isExpanded={isExpanded && !draft.questionId}
         onToggleExpanded={() => setIsExpanded(!isExpanded)}
         onChange={changes => {
-          // Resolving a warning must not collapse the card under the teacher's finger.
+          // Resolving a warning must not collapse the card that is being edited.
           setIsExpanded(isExpanded);
           changeDrafts([draft], changes);
         }}

@@ -3,15 +3,15 @@ import FileX from 'lucide-react-native/icons/file-x';
 import { useState } from 'react';
 import { getCodeMessage } from '../../../../api/errorMessages';
 import { EmptyState, ImageSourceSheet } from '../../../../components';
-import { ProgressCard } from '../../components/ProgressCard';
+import { PhotoProgressCard } from '../../components/ProgressCard';
 import { usePhotoQuestion } from '../../hooks/usePhotoQuestion';
 
 export function ImportFailure({ errorCode }: { errorCode: string }) {
   const navigation = useNavigation();
-  const photo = usePhotoQuestion();
+  const photoMutation = usePhotoQuestion();
   const [isPickingPhoto, setIsPickingPhoto] = useState(false);
-  if (photo.isPending) {
-    return <ProgressCard title="Reading your photo" message="You can correct the text next." />;
+  if (photoMutation.isPending) {
+    return <PhotoProgressCard />;
   }
   return (
     <>
@@ -26,7 +26,10 @@ export function ImportFailure({ errorCode }: { errorCode: string }) {
         }
       />
       {isPickingPhoto && (
-        <ImageSourceSheet onPick={photo.mutateAsync} onClose={() => setIsPickingPhoto(false)} />
+        <ImageSourceSheet
+          onPick={photoMutation.mutateAsync}
+          onClose={() => setIsPickingPhoto(false)}
+        />
       )}
     </>
   );

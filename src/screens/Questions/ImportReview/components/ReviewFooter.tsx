@@ -18,7 +18,7 @@ interface Props {
 export function ReviewFooter({ importId, drafts, questionIds }: Props) {
   const navigation = useNavigation();
   const [isPastingKey, setIsPastingKey] = useState(false);
-  const accept = useAcceptDrafts(importId);
+  const acceptMutation = useAcceptDrafts(importId);
   const { showToast } = useFeedback();
   const runAction = useAction();
   const pendingDrafts = drafts.filter(draft => !draft.questionId);
@@ -27,7 +27,7 @@ export function ReviewFooter({ importId, drafts, questionIds }: Props) {
   const offersExam = canCreateExam && selectedCount === 0;
 
   async function addToBank() {
-    const { addedCount } = await accept.mutateAsync();
+    const { addedCount } = await acceptMutation.mutateAsync();
     showToast(`${formatCount(addedCount, 'question')} added to the bank`);
   }
 
@@ -59,7 +59,7 @@ export function ReviewFooter({ importId, drafts, questionIds }: Props) {
         <Button
           label={selectedCount > 0 ? `Add ${selectedCount} to bank` : 'Add to bank'}
           isFlexible
-          isBusy={accept.isPending}
+          isBusy={acceptMutation.isPending}
           isDisabled={selectedCount === 0}
           onPress={() => runAction(addToBank)}
         />

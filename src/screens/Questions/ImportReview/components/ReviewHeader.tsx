@@ -16,11 +16,11 @@ const DISCARD_IMPORT_DIALOG: DialogOptions = {
 
 function DiscardButton({ importId }: { importId: string }) {
   const navigation = useNavigation();
-  const deletion = useDeleteQuestionImport(importId);
+  const deleteMutation = useDeleteQuestionImport(importId);
   const runAction = useAction();
 
   async function discardImport() {
-    await deletion.mutateAsync();
+    await deleteMutation.mutateAsync();
     navigation.goBack();
   }
 
@@ -28,7 +28,7 @@ function DiscardButton({ importId }: { importId: string }) {
     <IconButton
       icon={Trash}
       label="Discard import"
-      isBusy={deletion.isPending}
+      isBusy={deleteMutation.isPending}
       onPress={() =>
         runAction(discardImport, {
           confirmation: DISCARD_IMPORT_DIALOG,

@@ -1,12 +1,10 @@
-import { Column, RemoteImage, Row, TextButton } from '../../../../components';
+import { Button, Column, RemoteImage } from '../../../../components';
 
 export function AttachedImage({ url, onRemove }: { url: string; onRemove(): void }) {
   return (
-    <Column gap="none">
+    <Column gap="sm">
       <RemoteImage url={url} label="Attached picture" maxHeight={220} />
-      <Row justify="flex-end">
-        <TextButton label="Remove picture" color="danger" onPress={onRemove} />
-      </Row>
+      <Button label="Remove picture" variant="dangerOutline" isSmall onPress={onRemove} />
     </Column>
   );
 }

@@ -1,6 +1,7 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTopics } from '../../../../api/questions';
 import { Card, Chip, ChipScroller, FormTextField } from '../../../../components';
+import { matchesSearch } from '../../../../utils/text';
 import { SubjectField } from '../../components/SubjectField';
 import type { QuestionForm } from '../questionForm';
 
@@ -10,7 +11,7 @@ export function SubjectFields({ form: { control, setValue } }: { form: QuestionF
   const { field: subject, fieldState } = useController({ control, name: 'subjectId' });
   const topic = useWatch({ control, name: 'topic' });
   const suggestions = (useTopics(subject.value).data ?? [])
-    .filter(({ name }) => name !== topic && name.toLowerCase().includes(topic.toLowerCase()))
+    .filter(({ name }) => name !== topic && matchesSearch(name, topic))
     .slice(0, MAX_SUGGESTION_COUNT);
 
   return (

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../../../api/types';
 import { AppText, Card, Column, Icon, Row } from '../../../../components';
 import { spacing } from '../../../../theme';
+import { formatPhoneNumber } from '../../../../utils/phoneNumbers';
 import { useValueFormatter } from '../useValueFormatter';
 
 interface Props {
@@ -18,23 +19,29 @@ export function ReportRowCard({
 }: Props) {
   const navigation = useNavigation();
   const formatValue = useValueFormatter();
+
+  function formatCell({ key, type }: Schemas['ReportColumnResponse']): string {
+    const text = formatValue(type, cells[key]);
+    return key === 'phone' ? formatPhoneNumber(text) : text;
+  }
+
   return (
     <Card gap="sm" padding="md" onPress={() => navigation.navigate('MemberDetail', { memberId })}>
       <Row>
         <AppText variant="strong" numberOfLines={2} isFlexible>
-          {titleColumn && formatValue(titleColumn.type, cells[titleColumn.key])}
+          {titleColumn && formatCell(titleColumn)}
         </AppText>
         <Icon icon={ChevronRight} color="textSecondary" size={18} />
       </Row>
       {otherColumns.length > 0 && (
         <Row align="flex-start" canWrap>
-          {otherColumns.map(({ key, label, type }) => (
-            <Column key={key} gap="none" style={styles.cell}>
+          {otherColumns.map(column => (
+            <Column key={column.key} gap="none" style={styles.cell}>
               <AppText variant="caption" color="textSecondary">
-                {label}
+                {column.label}
               </AppText>
-              <AppText variant="label" isTabular={type === 'money'}>
-                {formatValue(type, cells[key])}
+              <AppText variant="label" isTabular={column.type === 'money'}>
+                {formatCell(column)}
               </AppText>
             </Column>
           ))}
