@@ -34,6 +34,7 @@ export * from './fields/SelectField';
 export * from './fields/SwitchField';
 export * from './fields/TextField';
 export * from './molecules/ChipBar';
+export * from './molecules/ConnectionBanner';
 export * from './molecules/EmptyState';
 export * from './molecules/HeroCard';
 export * from './molecules/HomeTile';

@@ -5,7 +5,7 @@ import { createRequiredContext } from './createRequiredContext';
 
 export interface ToastMessage {
   text: string;
-  kind: 'success' | 'error';
+  kind: 'success' | 'info' | 'error';
 }
 
 export interface DialogOptions {

@@ -5,7 +5,7 @@ import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { colors, radii, shadows, sizes } from '../theme';
 import type { TabDefinition } from './tabs';
 
-const ACTIVE_TAB_WEIGHT = 2.1;
+const ACTIVE_TAB_WEIGHT = 2.5;
 
 interface TabProps {
   tab: TabDefinition;

@@ -90,7 +90,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   small: { minHeight: 36 },
-  flexible: { flexGrow: 1, flexShrink: 1 },
+  // minWidth keeps a one-word label unbroken when a longer button shares the row.
+  flexible: { flexGrow: 1, flexShrink: 1, minWidth: 92 },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 });

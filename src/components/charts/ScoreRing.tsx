@@ -26,7 +26,7 @@ export function ScoreRing({ label, score, maxScore, caption }: Props) {
         </AppText>
         <AppText variant="display" color="onDark">
           {formatMarks(score)}
-          <AppText variant="heading" color="onDarkSecondary">{` / ${maxScore}`}</AppText>
+          <AppText variant="heading" color="onDarkSecondary">{` /\u00A0${maxScore}`}</AppText>
         </AppText>
         <AppText variant="caption" color="onDark">
           {caption}

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { capitalizeFirst } from '../../utils/text';
+import { capitalizeFirst, preventUnitBreaks } from '../../utils/text';
 import { AppText } from '../atoms/AppText';
 import { Card } from '../atoms/Card';
 import { Icon } from '../atoms/Icon';
@@ -21,7 +21,7 @@ export function ScheduleCard({ badges, title, windowText, details, onPress }: Pr
       {badges}
       <Column gap="xxs">
         <AppText variant="heading">{title}</AppText>
-        <AppText color="textSecondary">{capitalizeFirst(windowText)}</AppText>
+        <AppText color="textSecondary">{preventUnitBreaks(capitalizeFirst(windowText))}</AppText>
       </Column>
       <Divider />
       <Row>

@@ -33,7 +33,13 @@ export function SegmentedControl<Value>({ choices, value, onChange }: ChoiceProp
             }
             style={[styles.segment, isSelected && !selectedLayout && styles.selected]}
           >
-            <AppText variant="label" color={isSelected ? 'onDark' : 'textSecondary'} align="center">
+            <AppText
+              variant="label"
+              color={isSelected ? 'onDark' : 'textSecondary'}
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {choice.label}
             </AppText>
           </Touchable>
@@ -55,7 +61,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minHeight: 36,
     justifyContent: 'center',
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.xs,
   },
   selected: { borderRadius: 9, backgroundColor: colors.primary },
   indicator: { position: 'absolute', top: spacing.xs, bottom: spacing.xs },

@@ -20,7 +20,14 @@ export function StatRow({ stats, isOnDark }: { stats: Stat[]; isOnDark?: boolean
               <AppText variant="caption" color={secondaryColor}>{` ${suffix}`}</AppText>
             ) : null}
           </AppText>
-          <AppText variant="caption" color={secondaryColor} align="center">
+          <AppText
+            variant="caption"
+            color={secondaryColor}
+            align="center"
+            // With at most one line per word, a long word shrinks instead of breaking.
+            numberOfLines={label.split(' ').length}
+            adjustsFontSizeToFit
+          >
             {label}
           </AppText>
         </Column>

@@ -1,3 +1,4 @@
+import { preventUnitBreaks } from '../../utils/text';
 import { AppText, type AppTextProps } from '../atoms/AppText';
 import { Column } from '../atoms/Layout';
 
@@ -15,7 +16,7 @@ export function TitleBlock({ title, caption, ...titleProps }: Props) {
       </AppText>
       {caption ? (
         <AppText variant="caption" color="textSecondary">
-          {caption}
+          {preventUnitBreaks(caption)}
         </AppText>
       ) : null}
     </Column>

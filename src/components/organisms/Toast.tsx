@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,23 +11,28 @@ import { AppText } from '../atoms/AppText';
 import { Icon } from '../atoms/Icon';
 import { Column } from '../atoms/Layout';
 
-const DURATIONS_MS = { success: 2500, error: 5000 };
+const APPEARANCES = {
+  success: { icon: CircleCheck, iconColor: 'accent', durationMs: 2500 },
+  info: { icon: Info, iconColor: 'onDarkSecondary', durationMs: 4000 },
+  error: { icon: CircleAlert, iconColor: 'onDark', durationMs: 5000 },
+} as const;
 
 export function Toast({ message }: { message: ToastMessage }) {
   const { toast } = useFeedback();
   const top = useSafeAreaInsets().top + spacing.md;
   const opacity = useAnimatedNumber(1, { initialValue: 0 });
+  const { icon, iconColor, durationMs } = APPEARANCES[message.kind];
   const isError = message.kind === 'error';
 
   useEffect(() => {
-    const timer = setTimeout(() => toast.setState(null), DURATIONS_MS[message.kind]);
+    const timer = setTimeout(() => toast.setState(null), durationMs);
     return () => clearTimeout(timer);
-  }, [toast, message]);
+  }, [toast, message, durationMs]);
 
   return (
     <Column style={[styles.position, { top }]}>
       <Animated.View role="status" style={[styles.toast, isError && styles.error, { opacity }]}>
-        <Icon icon={isError ? CircleAlert : CircleCheck} color={isError ? 'onDark' : 'accent'} />
+        <Icon icon={icon} color={iconColor} />
         <AppText variant="strong" color="onDark" isFlexible>
           {message.text}
         </AppText>

@@ -44,7 +44,7 @@ export function AuthScreen({
             Chalkline
           </AppText>
           <AppText variant="question" color="onDarkSecondary">
-            {'Your tests, lectures and live classes,\nin one place.'}
+            Your tests, lectures and live classes, in&nbsp;one&nbsp;place.
           </AppText>
         </Column>
         <Column gap="lg" style={[styles.panel, { paddingBottom: insets.bottom + spacing.xl }]}>

@@ -31,7 +31,7 @@ export function ExamPreviewScreen({ navigation, route }: ScreenProps<'ExamPrevie
             route.params.title,
             preview.data && formatCount(preview.data.maxScore, 'mark'),
           )}
-          actions={<Badge label="Student’s view" tone="accent" />}
+          actions={question && <Badge label="Preview" tone="accent" />}
           isDark
         />
       }

@@ -8,9 +8,9 @@ export function TeacherHomeScreen() {
   return (
     <HomeScreen>
       <RunningExamsCard />
-      <PlannerSection />
       <TodayClassesSection />
       <OpenDoubtsRow />
+      <PlannerSection />
     </HomeScreen>
   );
 }

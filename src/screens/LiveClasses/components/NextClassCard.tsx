@@ -29,7 +29,16 @@ export function NextClassCard() {
     );
   }
   if (!liveClass) {
-    return null;
+    return (
+      <RowGroup>
+        <ListRow
+          icon={Radio}
+          title="No live classes scheduled"
+          subtitle="Your next one appears here"
+          onPress={() => navigation.navigate('Tabs', { screen: 'LiveClasses' })}
+        />
+      </RowGroup>
+    );
   }
   return (
     <RowGroup>

@@ -53,7 +53,7 @@ export function MonthView({ today, batchId }: { today: string; batchId?: string 
         />
       </PeriodCard>
       <SectionHeader
-        title={isToday ? 'Today' : formatDayPattern(selectedDay, 'EEEE d MMMM')}
+        title={isToday ? 'Today’s tests' : formatDayPattern(selectedDay, 'EEEE d MMMM')}
         action={
           canCreate ? { label: 'Add a test', onPress: () => createExam(selectedDay) } : undefined
         }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { Schemas } from '../../../api/types';
 import { Badge, ListRow, RowGroup, TextButton } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { capitalizeFirst, joinDetails, preventUnitBreaks } from '../../../utils/text';
+import { capitalizeFirst, joinDetails } from '../../../utils/text';
 import { useBatchNameFormatter } from '../../Setup/hooks/useBatchNameFormatter';
 import { STATUS_STYLES } from '../statusStyles';
 
@@ -23,7 +23,7 @@ function PlannedExamRow({ exam }: { exam: Schemas['PlannedExam'] }) {
       icon={icon}
       tone={tone}
       title={exam.title}
-      subtitle={preventUnitBreaks(lines.map(capitalizeFirst).join('\n'))}
+      subtitle={lines.map(capitalizeFirst).join('\n')}
       trailing={
         exam.hasOverlap ? <Badge label="Overlaps" tone="warning" icon={TriangleAlert} /> : undefined
       }

@@ -15,6 +15,7 @@ import {
   RowGroup,
   Screen,
   ScrollBody,
+  Skeleton,
 } from '../../../../components';
 import { usePlatform } from '../../../../context/AppContext';
 import { MAX_BACKGROUND_COUNT } from '../../../../modules/answerQueue/proctorEvents';
@@ -47,6 +48,7 @@ export function IdentityCheck({ exam, onStarted, onBack }: Props) {
     }
   });
   const startMutation = useProctoredStart(exam.id, camera);
+  const isRefused = permission !== undefined && permission !== 'granted';
   const isReady = permission === 'granted' && isCompromised !== undefined;
   const passedMark = <Icon icon={CircleCheck} color="success" size={22} />;
 
@@ -80,9 +82,8 @@ export function IdentityCheck({ exam, onStarted, onBack }: Props) {
     >
       <ScrollBody>
         <ExamStats exam={exam} />
-        {permission && permission !== 'granted' && (
-          <CameraPrompt isBlocked={permission === 'blocked'} onAllow={allowCamera} />
-        )}
+        {!isReady && !isRefused && <Skeleton shape="detail" itemCount={1} />}
+        {isRefused && <CameraPrompt isBlocked={permission === 'blocked'} onAllow={allowCamera} />}
         {isReady && (
           <>
             <SelfieFrame faceCount={faceCount}>

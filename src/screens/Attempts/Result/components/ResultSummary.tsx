@@ -33,7 +33,7 @@ function ScoreHero({ result }: Props) {
         label={isStudent ? 'Your score' : 'Score'}
         score={result.score}
         maxScore={result.maxScore}
-        caption={`Batch average ${formatMarks(result.batchMean)} · Top ${formatMarks(result.topScore)}`}
+        caption={`Batch average ${formatMarks(result.batchMean)} · Top\u00A0${formatMarks(result.topScore)}`}
       />
       <StatRow
         isOnDark

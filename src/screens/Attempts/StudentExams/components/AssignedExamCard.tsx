@@ -21,6 +21,7 @@ import {
   formatMarks,
   formatTimeSpan,
   joinDetails,
+  preventUnitBreaks,
 } from '../../../../utils/text';
 import { findUnfinishedAttempt, useExamNavigation } from '../../hooks/useExamNavigation';
 
@@ -95,7 +96,7 @@ export function AssignedExamCard({ exam, tab }: Props) {
       <ExamBadges exam={exam} statusBadge={badge} />
       <Column gap="xxs">
         <AppText variant="heading">{exam.title}</AppText>
-        <AppText color="textSecondary">{subtitle}</AppText>
+        <AppText color="textSecondary">{preventUnitBreaks(subtitle)}</AppText>
       </Column>
       <Divider />
       <Row>

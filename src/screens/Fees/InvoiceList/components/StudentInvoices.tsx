@@ -36,26 +36,30 @@ function InvoiceCard({ invoice }: { invoice: Schemas['InvoiceResponse'] }) {
         <InvoiceBadge invoice={invoice} />
       </Row>
       <Divider />
-      <Row>
-        <AppText variant="heading" isTabular isFlexible>
+      <Row canWrap justify="space-between">
+        <AppText variant="heading" isTabular>
           {amountText}
         </AppText>
-        <Button
-          label={detailsLabel}
-          accessibilityLabel={`${detailsLabel}: ${title}`}
-          variant="outline"
-          isSmall
-          onPress={() => navigation.navigate('InvoiceDetail', { invoiceId })}
-        />
-        {(status === 'due' || status === 'failed') && (
+        <Row>
           <Button
-            label="Pay"
-            accessibilityLabel={`Pay: ${title}`}
-            variant="soft"
+            label={detailsLabel}
+            accessibilityLabel={`${detailsLabel}: ${title}`}
+            variant="outline"
             isSmall
-            onPress={() => navigation.navigate('InvoiceDetail', { invoiceId, startsPayment: true })}
+            onPress={() => navigation.navigate('InvoiceDetail', { invoiceId })}
           />
-        )}
+          {(status === 'due' || status === 'failed') && (
+            <Button
+              label="Pay"
+              accessibilityLabel={`Pay: ${title}`}
+              variant="soft"
+              isSmall
+              onPress={() =>
+                navigation.navigate('InvoiceDetail', { invoiceId, startsPayment: true })
+              }
+            />
+          )}
+        </Row>
       </Row>
     </Card>
   );

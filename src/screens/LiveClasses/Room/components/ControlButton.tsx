@@ -29,7 +29,13 @@ export function ControlButton({ icon, label, onPress, isActive, isDisabled }: Pr
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, alignItems: 'center', alignSelf: 'flex-start', gap: spacing.xs },
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xxs,
+  },
   circle: {
     width: 56,
     height: sizes.touchTarget,

@@ -1,10 +1,9 @@
 import { useLiveClassTransition } from '../../../../api/liveClasses';
-import { Badge, Button, Header } from '../../../../components';
+import { Button, Header } from '../../../../components';
 import type { DialogOptions } from '../../../../context/FeedbackContext';
 import { useSession } from '../../../../context/MemberContext';
 import { useAction } from '../../../../hooks/useAction';
 import { formatCount, joinDetails } from '../../../../utils/text';
-import { LIVE_BADGE } from '../../classStatus';
 import type { RoomProps } from '../types';
 
 const END_DIALOG: DialogOptions = {
@@ -31,18 +30,15 @@ export function RoomHeader({ liveClass, session, room }: RoomProps) {
         formatCount(room.studentCount, 'student'),
       )}
       actions={
-        <>
-          <Badge {...LIVE_BADGE} />
-          {isStaff && (
-            <Button
-              label="End"
-              variant="dangerOutline"
-              isSmall
-              isBusy={endMutation.isPending}
-              onPress={endClass}
-            />
-          )}
-        </>
+        isStaff && (
+          <Button
+            label="End"
+            variant="dangerOutline"
+            isSmall
+            isBusy={endMutation.isPending}
+            onPress={endClass}
+          />
+        )
       }
       isDark
     />

@@ -6,6 +6,7 @@ import { Badge, IconButton, Row } from '../../../../components';
 import { usePlatform } from '../../../../context/AppContext';
 import { useStore } from '../../../../hooks/useStore';
 import { colors, radii, spacing } from '../../../../theme';
+import { LIVE_BADGE } from '../../classStatus';
 import { getHostMessage, getViewerMessage } from '../stageMessages';
 import type { RoomProps } from '../types';
 import { StageFrame, StageMessage } from './StageFrame';
@@ -33,8 +34,12 @@ export function Stage({
     .filter(feed => !feed.isHost && feed.isMicrophoneOn)
     .map(feed => feed.name);
 
+  const exitButton = onExitFullScreen && (
+    <IconButton icon={Minimize} label="Exit full screen" onPress={onExitFullScreen} />
+  );
+
   return (
-    <StageFrame>
+    <StageFrame topLeft={exitButton ?? <Badge {...LIVE_BADGE} />}>
       {message && <StageMessage {...message} />}
       {!message && tracks.screen && <VideoView track={tracks.screen} label="Shared screen" />}
       {!message && tracks.camera && (
@@ -57,11 +62,6 @@ export function Stage({
           <Badge icon={Mic} tone="accent" label={speakerNames.join(', ')} />
         )}
       </Row>
-      {onExitFullScreen && (
-        <View style={styles.exitButton}>
-          <IconButton icon={Minimize} label="Exit full screen" onPress={onExitFullScreen} />
-        </View>
-      )}
     </StageFrame>
   );
 }
@@ -79,5 +79,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   names: { position: 'absolute', right: spacing.sm, bottom: spacing.sm, left: spacing.sm },
-  exitButton: { position: 'absolute', top: spacing.sm, left: spacing.sm },
 });

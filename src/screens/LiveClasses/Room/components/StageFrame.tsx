@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText, Column, Gradient, IconTile } from '../../../../components';
 import { colors, radii, spacing } from '../../../../theme';
@@ -33,11 +33,12 @@ export function StageMessage({
 }
 
 /** The dark area that holds a video or a StageMessage. It takes the free space of its parent. */
-export function StageFrame({ children }: PropsWithChildren) {
+export function StageFrame({ topLeft, children }: PropsWithChildren<{ topLeft?: ReactNode }>) {
   return (
     <View style={styles.frame}>
       <Gradient ringRadius={104} />
       {children}
+      <View style={styles.topLeft}>{topLeft}</View>
     </View>
   );
 }
@@ -51,5 +52,6 @@ const styles = StyleSheet.create({
     borderColor: colors.primaryLight,
     borderRadius: radii.hero,
   },
+  topLeft: { position: 'absolute', top: spacing.md, left: spacing.md },
   message: { paddingHorizontal: spacing.xl },
 });

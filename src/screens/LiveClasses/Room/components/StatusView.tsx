@@ -3,11 +3,16 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import UserX from 'lucide-react-native/icons/user-x';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet } from 'react-native';
 import type { LiveClass } from '../../../../api/liveClasses';
-import { Badge, Button, Column, Header, Notice, type Action } from '../../../../components';
-import { useConnectionStatus } from '../../../../context/ConnectionContext';
+import {
+  Badge,
+  Button,
+  Column,
+  ConnectionBanner,
+  Header,
+  type Action,
+} from '../../../../components';
 import { useSession } from '../../../../context/MemberContext';
 import { useBottomInset } from '../../../../hooks/useBottomInset';
 import { useFormatters } from '../../../../hooks/useFormatters';
@@ -27,7 +32,6 @@ export function StatusView({ liveClass, phase }: { liveClass: LiveClass; phase: 
   const isStaff = useSession().member.role !== 'student';
   const now = useServerNow();
   const { formatDateTime } = useFormatters();
-  const isOnline = useConnectionStatus() === 'online';
   const paddingBottom = useBottomInset();
   const closeAction = { label: 'Close', onPress: navigation.goBack };
 
@@ -42,10 +46,12 @@ export function StatusView({ liveClass, phase }: { liveClass: LiveClass; phase: 
         },
       };
     }
-    const message = ownAttendance?.joinedAt
-      ? `You’re marked present for ${formatCount(ownAttendance.minutes, 'minute')}.`
-      : 'Your next classes are in the Live tab.';
-    return { message, action: closeAction };
+    if (!ownAttendance?.joinedAt) {
+      return { message: 'Your next classes are in the Live tab.', action: closeAction };
+    }
+    const { minutes } = ownAttendance;
+    const duration = minutes > 0 ? formatCount(minutes, 'minute') : 'under a minute';
+    return { message: `You’re marked present for ${duration}.`, action: closeAction };
   }
 
   function describePhase(): Description {
@@ -90,14 +96,18 @@ export function StatusView({ liveClass, phase }: { liveClass: LiveClass; phase: 
       <Header
         title={liveClass.title}
         subtitle={joinDetails(liveClass.teacherName, liveClass.classroomName)}
-        actions={phase === 'waiting' && <Badge {...getStatusBadge(liveClass, now)} tone="accent" />}
         isDark
       />
+      <ConnectionBanner />
       <Column gap="lg" isFlexible style={[styles.body, { paddingBottom }]}>
-        <StageFrame>
+        <StageFrame
+          topLeft={
+            phase === 'waiting' && <Badge {...getStatusBadge(liveClass, now)} tone="accent" />
+          }
+        >
           <StageMessage {...stageMessage} isLarge />
         </StageFrame>
-        {!isOnline && <Notice icon={WifiOff} title="No connection." message="We’ll keep trying." />}
+
         {action && <Button {...action} variant="accent" />}
       </Column>
     </Column>

@@ -24,7 +24,7 @@ function SpeakingControls({ session, room }: RoomProps) {
 
   useEffect(() => {
     if (couldSpeak.current && !canSpeak) {
-      showToast('Your teacher muted you.', 'error');
+      showToast('Your teacher muted you.', 'info');
     }
     couldSpeak.current = canSpeak;
   }, [canSpeak, showToast]);
@@ -42,7 +42,7 @@ function SpeakingControls({ session, room }: RoomProps) {
         <ControlButton
           icon={MicOff}
           label="Muted"
-          onPress={() => showToast('Raise your hand, and your teacher can let you speak.', 'error')}
+          onPress={() => showToast('Raise your hand, and your teacher can let you speak.', 'info')}
         />
       )}
       <ControlButton

@@ -1,6 +1,7 @@
 import { getCodeMessage } from '../../../../api/errorMessages';
 import type { Schemas } from '../../../../api/types';
 import { AppText, Badge, Card, Row } from '../../../../components';
+import { formatPhoneNumber } from '../../../../utils/phoneNumbers';
 
 type RowError = Schemas['StudentImportError'];
 
@@ -23,7 +24,7 @@ export function RejectedRow({ error }: { error: RowError }) {
       <AppText color="warning">{describeCause(error)}</AppText>
       {error.value !== '' && (
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-          {error.value}
+          {formatPhoneNumber(error.value)}
         </AppText>
       )}
     </Card>

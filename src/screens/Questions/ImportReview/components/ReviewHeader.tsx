@@ -50,7 +50,7 @@ export function ReviewHeader({
       title="Review import"
       subtitle={joinDetails(
         questionImport?.fileName,
-        draftCount > 0 && `${formatCount(draftCount, 'question')} found`,
+        draftCount > 0 && formatCount(draftCount, 'question'),
       )}
       actions={questionImport && <DiscardButton importId={questionImport.id} />}
     />
