@@ -26,6 +26,7 @@ async function chooseOpeningTime(page: Page, time: string) {
 }
 
 captureScreenStates('teacher-home', { role: 'teacher', tab: 'TeacherHome' });
+captureScreenStates('planner', { role: 'management', screen: 'Planner' });
 captureScreenStates('notifications', { role: 'student', screen: 'Notifications' });
 captureScreenStates('exam-alerts', {
   role: 'teacher',
@@ -33,7 +34,7 @@ captureScreenStates('exam-alerts', {
   getParams: async teacher => ({ examId: (await fetchUpcomingExams(teacher))[0].id }),
 });
 
-test('planner', async ({ openPhone }) => {
+test('planner-periods', async ({ openPhone }) => {
   const page = await openPhone(await signInDemoAccount('management'), { screen: 'Planner' });
   await pressButton(page, 'Previous month');
   await waitUntilLoaded(page);

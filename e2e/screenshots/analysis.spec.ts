@@ -16,6 +16,14 @@ async function getParams(teacher: Account) {
 }
 
 captureScreenStates('analysis', { role: 'teacher', screen: 'ExamAnalysis', getParams });
+captureScreenStates('question-analysis', {
+  role: 'teacher',
+  screen: 'QuestionAnalysis',
+  getParams: async teacher => {
+    const { examId } = await getParams(teacher);
+    return { examId, questionId: (await teacher.get(`/exams/${examId}`)).questionIds[0] };
+  },
+});
 captureScreenStates('progress', { role: 'student', screen: 'Progress' });
 
 test('analysis-details', async ({ openPhone }) => {

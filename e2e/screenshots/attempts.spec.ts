@@ -9,7 +9,12 @@ import {
 import { signInDemoAccount } from '../support/demoAccounts';
 import { publishExam, startExam } from '../support/exams';
 import { test } from '../support/fixtures';
-import { captureScreen, captureScreenStates, waitUntilLoaded } from '../support/screenshots';
+import {
+  captureLoadFailure,
+  captureScreen,
+  captureScreenStates,
+  waitUntilLoaded,
+} from '../support/screenshots';
 
 async function findReleasedAttempt(student: Account) {
   const { items } = await student.get('/exams/assigned?tab=completed');
@@ -48,6 +53,12 @@ test('result-solution', async ({ openPhone }) => {
   await selectTab(page, /^Wrong/);
   await page.getByRole('button', { name: 'See solution' }).first().click();
   await captureScreen(page, 'result-solution');
+});
+
+test('player-load-failure', async ({ openPhone }) => {
+  const student = await signInDemoAccount('student');
+  const route = { screen: 'ExamPlayer', params: await findReleasedAttempt(student) };
+  await captureLoadFailure('player', prepare => openPhone(student, { ...route, prepare }));
 });
 
 test('player', async ({ institute, openPhone }) => {

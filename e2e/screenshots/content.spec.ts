@@ -13,6 +13,11 @@ async function findContentParams(account: Account, search: string) {
 
 captureScreenStates('student-content', { role: 'student', tab: 'StudentContent' });
 captureScreenStates('content-list', { role: 'teacher', screen: 'ContentList' });
+captureScreenStates('content-editor-video', {
+  role: 'teacher',
+  screen: 'ContentEditor',
+  getParams: teacher => findContentParams(teacher, 'inertia'),
+});
 captureScreenStates('content-player', {
   role: 'student',
   screen: 'ContentPlayer',

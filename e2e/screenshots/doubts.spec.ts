@@ -7,6 +7,11 @@ import { signInDemoAccount } from '../support/demoAccounts';
 import { captureScreen, captureScreenStates, scrollDown } from '../support/screenshots';
 
 captureScreenStates('doubts-student', { role: 'student', screen: 'StudentDoubts' });
+captureScreenStates('doubts-thread', {
+  role: 'student',
+  screen: 'DoubtThread',
+  getParams: async student => ({ targetId: (await student.get('/doubts')).items[0].targetId }),
+});
 captureScreenStates('doubts-groups', { role: 'teacher', screen: 'DoubtGroups' });
 captureScreenStates('doubts-group', {
   role: 'teacher',
@@ -18,9 +23,6 @@ captureScreenStates('doubts-group', {
 
 test('doubts-answer', async ({ openPhone }) => {
   const page = await openPhone(await signInDemoAccount('teacher'));
-  await expectText(page, /open doubts/);
-  await scrollDown(page, 2000);
-  await captureScreen(page, 'doubts-teacher-home');
   await pressButton(page, /open doubts/);
   await pressButton(page, /say the key is wrong/);
   await expectText(page, /^Picked/);

@@ -62,6 +62,7 @@ test('extremes-student', async ({ institute, openPhone }) => {
 
   await selectTab(page, 'Home');
   await openIdentityCheck(page);
+  await expectText(page, 'One face found');
   await captureScreen(page, 'extremes-identity');
   await takeSelfie(page);
   await pressButton(page, 'All questions');

@@ -24,6 +24,11 @@ async function getClassParams(account: Account, view: string) {
 
 captureScreenStates('classes-student', { role: 'student', tab: 'LiveClasses' });
 captureScreenStates('classes-teacher', { role: 'teacher', tab: 'LiveClasses' });
+captureScreenStates('class-room-scheduled', {
+  role: 'student',
+  screen: 'LiveClassRoom',
+  getParams: student => getClassParams(student, 'upcoming'),
+});
 captureScreenStates('class-attendance', {
   role: 'teacher',
   screen: 'LiveClassDetail',
@@ -32,8 +37,6 @@ captureScreenStates('class-attendance', {
 
 test('class-homes', async ({ openPhone }) => {
   const studentPage = await openPhone(await signInDemoAccount('student'));
-  await waitUntilLoaded(studentPage);
-  await captureScreen(studentPage, 'class-student-home');
   await selectTab(studentPage, 'Live');
   await selectTab(studentPage, 'Past classes');
   await waitUntilLoaded(studentPage);
@@ -51,8 +54,6 @@ test('class-homes', async ({ openPhone }) => {
 test('class-scheduling', async ({ openPhone }) => {
   const page = await openPhone(await signInDemoAccount('teacher'));
   await waitUntilLoaded(page);
-  await scrollDown(page);
-  await captureScreen(page, 'class-teacher-home');
   await pressButton(page, 'Schedule class');
   await page.getByRole('switch', { name: 'Repeat weekly' }).click();
   await pressButton(page, 'Schedule class');

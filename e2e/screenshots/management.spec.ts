@@ -20,6 +20,8 @@ const role = 'management';
 captureScreenStates('management-home', { role, tab: 'ManagementHome' });
 captureScreenStates('people', { role, tab: 'People' });
 captureScreenStates('reports', { role, tab: 'Reports' });
+captureScreenStates('batches', { role, screen: 'Batches' });
+captureScreenStates('subjects', { role, screen: 'Subjects' });
 captureScreenStates('classrooms', { role, screen: 'Classrooms' });
 captureScreenStates('student-profile', {
   role,
@@ -50,8 +52,7 @@ test('setup', async ({ openPhone }) => {
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Batches');
-  await waitUntilLoaded(page);
-  await captureScreen(page, 'setup-batches');
+
   await pressButton(page, /^NEET/);
   await captureScreen(page, 'setup-batch-sheet');
   await pressButton(page, 'Delete batch');

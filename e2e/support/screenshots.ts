@@ -1,27 +1,49 @@
 import type { Page } from '@playwright/test';
 import type { Schemas } from '../../src/api/types';
+import { typography } from '../../src/theme/typography';
 import type { Account } from './api';
 import { expectText } from './controls';
 import { signInDemoAccount } from './demoAccounts';
-import { API_URL } from './environment';
-import { expect, test } from './fixtures';
-import { createInstitute, type Institute } from './institute';
+import { API_URL, PHONE_OPTIONS } from './environment';
+import { expect, test, type PhoneOptions } from './fixtures';
+import { createEmptyInstitute, createInstitute } from './institute';
 import { relaunchOffline } from './network';
 
-const VIEWPORTS = [
-  { width: 360, height: 640 },
-  { width: 390, height: 844 },
-];
+const SMALL_VIEWPORT = { width: 360, height: 640 };
+const LARGE_TEXT_SCALE = 1.3;
 const LAYOUT_DELAY_MS = 300;
 const CACHE_WRITE_DELAY_MS = 1200;
 
-/** Writes screenshots/<size>/<name>.png for each phone size. */
+// react-native-web has no font scale, and ignores maxFontSizeMultiplier and adjustsFontSizeToFit.
+const LARGE_TEXT_CSS = Object.values(typography)
+  .map(
+    ({ fontSize, lineHeight }) =>
+      `[style*="font-size: ${fontSize}px"][style*="line-height: ${lineHeight}px"] {
+        font-size: ${fontSize * LARGE_TEXT_SCALE}px !important;
+        line-height: ${lineHeight * LARGE_TEXT_SCALE}px !important;
+      }`,
+  )
+  .concat(
+    `input, textarea { font-size: ${typography.input.fontSize * LARGE_TEXT_SCALE}px !important }`,
+  )
+  .join('\n');
+
+async function writeScreenshot(page: Page, directory: string, name: string) {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await page.screenshot({ path: `screenshots/${directory}/${name}.png` });
+}
+
+/** Writes screenshots/<size>/<name>.png for both phone sizes, and for 130% text on the smaller. */
 export async function captureScreen(page: Page, name: string) {
-  for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport);
-    await page.waitForTimeout(LAYOUT_DELAY_MS);
-    await page.screenshot({ path: `screenshots/${viewport.width}x${viewport.height}/${name}.png` });
-  }
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await writeScreenshot(page, '360x640', name);
+
+  const largeTextStyle = await page.addStyleTag({ content: LARGE_TEXT_CSS });
+  await writeScreenshot(page, '360x640-large-text', name);
+  await largeTextStyle.evaluate(element => (element as Element).remove());
+
+  await page.setViewportSize(PHONE_OPTIONS.viewport);
+  await writeScreenshot(page, '390x844', name);
 }
 
 export async function waitUntilLoaded(page: Page) {
@@ -34,16 +56,32 @@ export async function scrollDown(page: Page, distance = 700) {
   await page.mouse.wheel(0, distance);
 }
 
-// The student has an institute of their own, so that the staff's lists stay empty.
-const emptyInstitutes: { student?: Institute; staff?: Institute } = {};
-
 async function signInEmptyAccount(role: Schemas['Role']): Promise<Account> {
-  const audience = role === 'student' ? 'student' : 'staff';
-  const emptyInstitute = (emptyInstitutes[audience] ??= await createInstitute());
-  if (role === 'student') {
-    return emptyInstitute.createStudent();
+  if (role === 'management') {
+    return createEmptyInstitute();
   }
-  return role === 'teacher' ? emptyInstitute.teacher : emptyInstitute.manager;
+  const institute = await createInstitute();
+  return role === 'student' ? institute.createStudent() : institute.teacher;
+}
+
+/** Captures a screen while its requests are pending, and again after they fail. */
+export async function captureLoadFailure(
+  name: string,
+  openScreen: (prepare: PhoneOptions['prepare']) => Promise<Page>,
+) {
+  let failRequests = () => {};
+  const failure = new Promise<void>(resolve => (failRequests = resolve));
+  const json = { code: 'internal_error', message: '', fieldErrors: [] };
+  const page = await openScreen(newPage =>
+    newPage.route(`${API_URL}/**`, request =>
+      failure.then(() => request.fulfill({ status: 500, json })),
+    ),
+  );
+  await page.getByRole('heading').first().waitFor();
+  await captureScreen(page, `${name}-loading`);
+  failRequests();
+  await waitUntilLoaded(page);
+  await captureScreen(page, `${name}-error`);
 }
 
 interface ScreenDefinition {
@@ -73,21 +111,7 @@ export function captureScreenStates(
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await captureScreen(page, `${name}-offline`);
 
-    let failRequests = () => {};
-    const failure = new Promise<void>(resolve => (failRequests = resolve));
-    const json = { code: 'internal_error', message: '', fieldErrors: [] };
-    const stalledPage = await openPhone(account, {
-      ...route,
-      prepare: newPage =>
-        newPage.route(`${API_URL}/**`, request =>
-          failure.then(() => request.fulfill({ status: 500, json })),
-        ),
-    });
-    await stalledPage.getByRole('heading').first().waitFor();
-    await captureScreen(stalledPage, `${name}-loading`);
-    failRequests();
-    await waitUntilLoaded(stalledPage);
-    await captureScreen(stalledPage, `${name}-error`);
+    await captureLoadFailure(name, prepare => openPhone(account, { ...route, prepare }));
 
     if (!getParams) {
       const emptyPage = await openPhone(await signInEmptyAccount(role), route);
