@@ -19,7 +19,7 @@ interface StageState {
 const NO_MEDIA_MESSAGE: StageMessageProps = {
   icon: VideoOff,
   title: 'No audio or video',
-  message: 'This server has no video service. Chat, raised hands and attendance still work.',
+  message: 'This server has no video service. Chat and attendance still work.',
 };
 
 function getLinkMessage(link: MediaLinkState | undefined): StageMessageProps | undefined {

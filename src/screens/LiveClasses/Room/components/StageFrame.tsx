@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.hero,
   },
   topLeft: { position: 'absolute', top: spacing.md, left: spacing.md },
-  message: { paddingHorizontal: spacing.xl },
+  message: { paddingHorizontal: spacing.md },
 });

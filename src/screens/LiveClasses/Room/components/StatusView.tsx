@@ -116,5 +116,5 @@ export function StatusView({ liveClass, phase }: { liveClass: LiveClass; phase: 
 
 const styles = StyleSheet.create({
   screen: { backgroundColor: colors.dark },
-  body: { paddingHorizontal: spacing.lg },
+  body: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });
