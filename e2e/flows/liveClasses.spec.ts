@@ -36,7 +36,7 @@ test('acceptance 11: a student who joins a started class gets an attendance row'
   await pressButton(await openPhone(student), 'Join: Rotational motion');
 
   await expectText(teacherPage, 'Asha Rao');
-  await expectText(teacherPage, /^Joined \d+:\d\d [ap]m/);
+  await expectText(teacherPage, /^Joined \d+:\d\d\s[ap]m/);
   const [liveClass] = (await teacher.get('/live-classes')).items;
   const { items: rows } = await teacher.get(`/live-classes/${liveClass.id}/attendance`);
   expect(rows).toMatchObject([{ memberId: student.id, leftAt: null }]);
