@@ -15,6 +15,7 @@ import {
   RowGroup,
   Screen,
   ScrollBody,
+  Skeleton,
 } from '../../../../components';
 import { usePlatform } from '../../../../context/AppContext';
 import { MAX_BACKGROUND_COUNT } from '../../../../modules/answerQueue/proctorEvents';
@@ -46,7 +47,8 @@ export function IdentityCheck({ exam, onStarted, onBack }: Props) {
       proctoring.deletePhoto(capture.photo);
     }
   });
-  const start = useProctoredStart(exam.id, camera);
+  const startMutation = useProctoredStart(exam.id, camera);
+  const isRefused = permission !== undefined && permission !== 'granted';
   const isReady = permission === 'granted' && isCompromised !== undefined;
   const passedMark = <Icon icon={CircleCheck} color="success" size={22} />;
 
@@ -63,12 +65,16 @@ export function IdentityCheck({ exam, onStarted, onBack }: Props) {
       footer={
         isReady && (
           <>
-            {start.error && <Notice tone="danger" message={getErrorMessage(start.error)} />}
+            {startMutation.error && (
+              <Notice tone="danger" message={getErrorMessage(startMutation.error)} />
+            )}
             <StartButton
               exam={exam}
               label="Take selfie and start"
-              isBusy={start.isPending}
-              onPress={() => start.mutate(undefined, { onSuccess: ({ id }) => onStarted(id) })}
+              isBusy={startMutation.isPending}
+              onPress={() =>
+                startMutation.mutate(undefined, { onSuccess: ({ id }) => onStarted(id) })
+              }
             />
           </>
         )
@@ -76,9 +82,8 @@ export function IdentityCheck({ exam, onStarted, onBack }: Props) {
     >
       <ScrollBody>
         <ExamStats exam={exam} />
-        {permission && permission !== 'granted' && (
-          <CameraPrompt isBlocked={permission === 'blocked'} onAllow={allowCamera} />
-        )}
+        {!isReady && !isRefused && <Skeleton shape="detail" itemCount={1} />}
+        {isRefused && <CameraPrompt isBlocked={permission === 'blocked'} onAllow={allowCamera} />}
         {isReady && (
           <>
             <SelfieFrame faceCount={faceCount}>
