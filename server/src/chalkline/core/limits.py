@@ -69,7 +69,7 @@ class LoadSheddingMiddleware:
     priority_limit: ConcurrencyLimit
 
     def select_limit(self, environ: WSGIEnvironment) -> ConcurrencyLimit:
-        """Queued answers count against other requests, so that a backlog of answers drains first."""
+        """Queued answers count against other requests, so that their backlog drains first."""
         if is_saving_answers(environ):
             return self.priority_limit
         threshold = self.request_limit.limit
