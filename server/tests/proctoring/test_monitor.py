@@ -92,3 +92,13 @@ def test_deactivated_teacher_gets_no_updates(manager, teacher, attempt, receive_
 def test_student_cannot_join_the_monitor(student, exam):
     reply = student.connect_socket().emit("monitor:join", {"examId": exam["id"]}, callback=True)
     assert reply["status"] == 403
+
+
+def test_pages_merge_assigned_and_former_students(institute, manager, exam):
+    _, bela, _ = [institute.create_student(name=name) for name in ("Asha", "Bela", "Chirag")]
+    ProctoredAttemptClient(bela, exam)
+    read_json(manager.patch(f"/members/{bela.id}", batchIds=[]))
+    path = f"/exams/{exam['id']}/monitor"
+    cursor = read_json(manager.get(path, limit=1))["nextCursor"]
+    page = read_json(manager.get(path, cursor=cursor))
+    assert ([row["name"] for row in page["items"]], page["totalCount"]) == (["Bela", "Chirag"], 3)

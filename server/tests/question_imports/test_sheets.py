@@ -152,3 +152,14 @@ def test_tolerance_with_decimal_comma_is_read():
 def test_no_break_spaces_become_spaces():
     [question] = parse_text("Question,Answer\nValue\xa0of\xa0g?,10")
     assert question.text == "Value of g?"
+
+
+@pytest.mark.parametrize("row", ["Total,,,,4", ",,Total marks:,,4", "GRAND TOTAL: 10 questions"])
+def test_trailing_total_row_is_skipped(row):
+    questions = parse_text(f"Question,A,B,Answer,Marks\nUnit of force?,Joule,Newton,B,4\n{row}")
+    assert [question.text for question in questions] == ["Unit of force?"]
+
+
+def test_last_question_that_starts_with_total_is_kept():
+    [question] = parse_text("Question,Answer\nTotal of 2 and 3,5")
+    assert question.text == "Total of 2 and 3"

@@ -33,6 +33,20 @@ def test_list_filters_by_topic_or_text(institute, teacher, filters):
     assert list_texts(teacher, **filters) == ["Speed of sound"]
 
 
+def test_search_follows_an_edit(institute, teacher):
+    question = create_question(institute, text="Speed of sound")
+    teacher.patch(f"/questions/{question['id']}", text="Speed of light")
+    assert list_texts(teacher, search="sound") == []
+    assert list_texts(teacher, search="light") == ["Speed of light"]
+
+
+@pytest.mark.parametrize("search", ["%", "_", "\\"])
+def test_search_matches_like_metacharacters_literally(institute, teacher, search):
+    create_question(institute, text="Speed of sound")
+    create_question(institute, text=r"5% of \(v_0\)")
+    assert list_texts(teacher, search=search) == [r"5% of \(v_0\)"]
+
+
 def test_topics_are_listed_with_counts(institute, teacher):
     for topic in ["Waves", "Optics", "Waves"]:
         create_question(institute, topic=topic)

@@ -1,11 +1,13 @@
 import csv
+from datetime import UTC, datetime
 from io import StringIO
 
 import pytest
 
 from chalkline.reports.service import DEFINITIONS_BY_KEY
 from tests.support.client import read_error, read_json
-from tests.support.exams import complete_attempt
+from tests.support.exams import complete_attempt, create_question, publish_exam
+from tests.support.institutes import InstituteFixture
 from tests.support.invoices import create_invoice, record_cash
 
 
@@ -56,6 +58,36 @@ def test_money_sorts_by_value(manager, students):
 
 def test_absent_student_has_no_average(manager, students):
     assert list_cells(manager, "students", "meanPercent") == ["100.0", "100.0", "-25.0", None]
+
+
+def test_negative_average_sorts_after_no_average(manager, students):
+    cells = list_cells(manager, "students", "meanPercent", sort="meanPercent")
+    assert cells == [None, "-25.0", "100.0", "100.0"]
+
+
+def test_batch_cell_lists_names_in_order(institute, manager):
+    institute.create_student(batchIds=[institute.create_batch(name) for name in "ZXY"])
+    assert list_cells(manager, "students", "batch") == ["X, Y, Z"]
+    assert export_rows(manager, "students", columns="batch")[1][1] == "X, Y, Z"
+
+
+def test_dropped_question_lowers_the_maximum_score(institute, manager, student):
+    questions = [create_question(institute) for _ in range(2)]
+    exam = publish_exam(institute, questions)
+    complete_attempt(student, exam)
+    manager.post(f"/exams/{exam['id']}/regrades", questionId=questions[0]["id"], action="drop")
+    assert list_cells(manager, "results", "maxScore") == ["4.00"]
+
+
+@pytest.mark.parametrize(
+    ("utc_minute", "period"), [(29, "period:last_month"), (30, "period:this_month")]
+)
+def test_month_starts_at_local_midnight(clock, utc_minute, period):
+    clock.move_to(datetime(2030, 1, 31, 18, utc_minute, tzinfo=UTC))
+    institute = InstituteFixture()
+    complete_attempt(institute.create_student(name="Asha"), publish_exam(institute))
+    clock.shift(60)
+    assert list_cells(institute.manager, "results", "name", filters=period) == ["Asha"]
 
 
 def test_equal_scores_share_a_rank(manager, students):

@@ -5,17 +5,15 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, false
 
 from chalkline.alerts.models import AlertChannel
-from chalkline.core.access import Role
 from chalkline.exams.models import ExamBatch
-from chalkline.members.models import BatchMember, Member, MemberStatus
+from chalkline.members.models import IS_ACTIVE_STUDENT, BatchMember, Member
 from chalkline.messaging.senders import get_sms_sender
 
 
 def build_student_condition(exam_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     """Return the condition that a Member is an active student of one of the exam's batches."""
     return and_(
-        Member.role == Role.STUDENT,
-        Member.status == MemberStatus.ACTIVE,
+        IS_ACTIVE_STUDENT,
         exists()
         .where(
             ExamBatch.exam_id == exam_id,

@@ -9,7 +9,7 @@ from chalkline.alerts.scheduling import calculate_send_time
 from chalkline.alerts.schemas import AlertQuery, AlertResponse, AlertSummary
 from chalkline.core.access import Actor, Role
 from chalkline.core.database import db
-from chalkline.core.pagination import Page, fetch_page
+from chalkline.core.pagination import Page, count_rows, fetch_page
 from chalkline.exams.models import Exam
 from chalkline.exams.service import load_exam
 from chalkline.members.models import NAME_ORDER, BatchMember, Member
@@ -51,7 +51,7 @@ def list_alerts(actor: Actor, exam_id: UUID, query: AlertQuery) -> Page[AlertRes
         query,
         order_by=[*NAME_ORDER, Alert.id],
         serialize=serialize_alert,
-        count_statement=select(func.count(Alert.id)).where(*conditions),
+        total_count=count_rows(select(Alert.id).where(*conditions)),
     )
 
 

@@ -7,13 +7,13 @@ from sqlalchemy import ColumnElement, Select, and_, exists, func, select
 
 from chalkline.analysis.schemas import AnalysisBatch, AnalysisQuery
 from chalkline.attempts.models import Attempt
-from chalkline.core.access import Actor, Role
+from chalkline.core.access import Actor
 from chalkline.core.database import db
 from chalkline.core.errors import NotFoundError
 from chalkline.exams.models import Exam
 from chalkline.exams.service import load_exam
 from chalkline.institutes.models import Batch
-from chalkline.members.models import BatchMember, Member, MemberStatus
+from chalkline.members.models import IS_ACTIVE_STUDENT, BatchMember, Member
 from chalkline.members.scope import select_visible_batch_ids
 
 
@@ -39,8 +39,7 @@ class Cohort:
             .join(Batch)
             .where(
                 BatchMember.batch_id.in_(self.batch_ids),
-                Member.role == Role.STUDENT,
-                Member.status == MemberStatus.ACTIVE,
+                IS_ACTIVE_STUDENT,
                 Member.created_at < self.exam.closes_at,
                 ~exists().where(Attempt.exam_id == self.exam.id, Attempt.member_id == Member.id),
             )

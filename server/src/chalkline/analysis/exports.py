@@ -7,14 +7,14 @@ from uuid import UUID
 from sqlalchemy import select
 
 from chalkline.analysis.cohort import load_cohort
-from chalkline.analysis.ranks import select_ranks
+from chalkline.analysis.ranks import WINDOW_RANK
 from chalkline.analysis.schemas import AnalysisQuery
 from chalkline.analysis.service import analyze_exam
+from chalkline.attempts.models import Attempt
 from chalkline.core.access import Actor
 from chalkline.core.database import db
 from chalkline.core.schemas import round_marks
 from chalkline.exams.models import Adjustment, ExamStatus
-from chalkline.exams.paper import load_paper
 from chalkline.exams.schemas import StaffQuestion
 from chalkline.institutes.models import Batch
 from chalkline.members.models import Member
@@ -24,25 +24,25 @@ ADJUSTMENT_LABELS = {Adjustment.FULL_MARKS: "Full marks", Adjustment.DROPPED: "D
 
 def export_ranks(actor: Actor, exam_id: UUID, query: AnalysisQuery) -> Iterator[list[object]]:
     cohort = load_cohort(actor, exam_id, query)
-    max_score = load_paper(cohort.exam.id, cohort.exam.paper_version).max_score
-    ranks = select_ranks(cohort)
+    max_score = cohort.exam.max_score
     attempts = db.session.execute(
-        select(ranks.c.rank, ranks.c.score, Batch.name, Member.name, Member.email, Member.phone)
-        .join_from(ranks, Member, Member.id == ranks.c.member_id)
-        .join(Batch, Batch.id == ranks.c.batch_id)
-        .order_by(Batch.name, Batch.id, ranks.c.rank, Member.name)
+        select(WINDOW_RANK, Attempt.score, Batch.name, Member.name, Member.email, Member.phone)
+        .join_from(Attempt, Member)
+        .join(Batch, Batch.id == Attempt.batch_id)
+        .where(cohort.is_first_attempt)
+        .order_by(Batch.name, WINDOW_RANK, Member.name)
     )
     yield ["Batch", "Student", "Email", "Phone", "Status", "Rank", "Marks", "Out of", "Percent"]
-    empty_figures = [None] * 4
+    empty_cells = [None] * 4
     for rank, score, *student in attempts:
         if score is None:
-            yield [*student, "Not submitted", *empty_figures]
+            yield [*student, "Not submitted", *empty_cells]
         else:
             percent = round_marks(score * 100 / max_score) if max_score else None
             yield [*student, "Submitted", rank, round_marks(score), round_marks(max_score), percent]
     absent_label = "Absent" if cohort.exam.status is ExamStatus.CLOSED else "Not started"
     for row in db.session.execute(cohort.select_absent_students().order_by(Member.name)):
-        yield [*row, absent_label, *empty_figures]
+        yield [*row, absent_label, *empty_cells]
 
 
 def format_key(question: StaffQuestion) -> str:
@@ -52,7 +52,7 @@ def format_key(question: StaffQuestion) -> str:
     return ", ".join(sorted(letters.get(value, value) for value in question.correct))
 
 
-def round_figure(value: float | None) -> float | None:
+def round_statistic(value: float | None) -> float | None:
     return None if value is None else round(value, 3)
 
 
@@ -75,8 +75,8 @@ def export_questions(actor: Actor, exam_id: UUID, query: AnalysisQuery) -> Itera
             None if question.adjustment else item.correct_count,
             item.blank_count,
             None if item.mean_time_ms is None else round(item.mean_time_ms / 1000),
-            round_figure(item.facility),
-            round_figure(item.discrimination),
+            round_statistic(item.facility),
+            round_statistic(item.discrimination),
             *counts,
             *[None] * (option_count - len(counts)),
         ]

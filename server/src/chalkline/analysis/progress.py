@@ -16,7 +16,7 @@ from chalkline.attempts.marking import ANSWERED_OUTCOMES, Outcome, mark_answer
 from chalkline.attempts.models import Answer, Attempt
 from chalkline.core.access import Actor
 from chalkline.core.database import db
-from chalkline.exams.models import MAX_SCORE_SUM, Exam, ExamQuestion
+from chalkline.exams.models import Exam, ExamQuestion
 from chalkline.institutes.models import Subject
 from chalkline.results.release import SHOWS_SOLUTIONS
 
@@ -37,10 +37,9 @@ def select_recent_attempts(actor: Actor) -> Select[UUID]:
 
 
 def get_score_trend(actor: Actor) -> ScoreTrend:
-    max_score = select(MAX_SCORE_SUM).where(ExamQuestion.exam_id == Exam.id).label("max_score")
     rows = db.session.execute(
         select_recent_attempts(actor).add_columns(
-            Exam.title.label("exam_title"), Attempt.started_at, Attempt.score, max_score
+            Exam.title.label("exam_title"), Attempt.started_at, Attempt.score, Exam.max_score
         )
     ).all()
     # An exam whose questions were all dropped has no percentage.

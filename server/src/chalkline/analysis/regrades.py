@@ -1,5 +1,5 @@
 from collections.abc import Sequence
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import ARRAY, Numeric, Uuid, func, literal, select, update
 
@@ -17,6 +17,7 @@ from chalkline.core.access import Actor
 from chalkline.core.database import db
 from chalkline.core.pagination import Page, fetch_page
 from chalkline.exams.models import Exam, ExamQuestion
+from chalkline.exams.question_copies import record_paper_change
 from chalkline.exams.service import load_exam
 from chalkline.notifications.models import NotificationKind
 from chalkline.notifications.service import notify_members
@@ -59,7 +60,7 @@ def save_marking(actor: Actor, exam: Exam, question_id: UUID, plan: RegradePlan)
     db.session.execute(
         update(ExamQuestion).filter_by(exam_id=exam.id, question_id=question_id).values(marking)
     )
-    exam.paper_version = uuid4()
+    record_paper_change(exam)
     db.session.add(
         Regrade(
             institute_id=actor.institute_id,

@@ -12,6 +12,7 @@ from sqlalchemy import (
     Text,
     UniqueConstraint,
     Uuid,
+    text,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
@@ -42,6 +43,16 @@ class Attempt(InstituteRecord):
         ),
         Index("ix_attempts_due", "deadline", postgresql_where="status = 'in_progress'"),
         Index("ix_attempts_ranking", "exam_id", "batch_id", "number", "score"),
+        # Reports read every result of an institute from this index alone, in rank order.
+        Index(
+            "ix_attempts_results",
+            "institute_id",
+            "exam_id",
+            "batch_id",
+            text("score DESC NULLS LAST"),
+            postgresql_include=["id", "member_id", "started_at"],
+            postgresql_where="number = 1 AND score IS NOT NULL",
+        ),
         CheckConstraint("(status = 'graded') = (score IS NOT NULL)", name="graded_has_score"),
     )
 

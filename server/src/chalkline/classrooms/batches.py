@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from chalkline.classrooms.schemas import BatchCreate, BatchResponse, BatchUpdate
-from chalkline.core.access import Actor, Role
+from chalkline.core.access import Actor
 from chalkline.core.database import (
     apply_changes,
     db,
@@ -17,19 +17,14 @@ from chalkline.core.errors import InvalidInputError
 from chalkline.core.pagination import Page, PageQuery, fetch_page
 from chalkline.institutes.models import Batch
 from chalkline.institutes.service import flush_named_record
-from chalkline.members.models import BatchMember, Member, MemberStatus
+from chalkline.members.models import LINKS_ACTIVE_STUDENT, BatchMember
 from chalkline.members.scope import authorize_classroom, select_visible_batch_ids
 
 
 def add_student_counts(batches: list[BatchResponse]) -> None:
     rows = db.session.execute(
         select(BatchMember.batch_id, func.count())
-        .join(Member)
-        .where(
-            BatchMember.batch_id.in_([batch.id for batch in batches]),
-            Member.role == Role.STUDENT,
-            Member.status == MemberStatus.ACTIVE,
-        )
+        .where(BatchMember.batch_id.in_([batch.id for batch in batches]), LINKS_ACTIVE_STUDENT)
         .group_by(BatchMember.batch_id)
     )
     counts_by_batch_id = dict(rows.all())

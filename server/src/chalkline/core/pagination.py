@@ -6,7 +6,7 @@ from typing import Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import Label, Select, SQLColumnExpression, func, literal, select, tuple_
+from sqlalchemy import Label, Select, SelectBase, SQLColumnExpression, func, literal, select, tuple_
 
 from chalkline.core.database import db
 from chalkline.core.errors import InvalidInputError
@@ -14,6 +14,7 @@ from chalkline.core.schemas import RequestModel, ResponseModel
 
 ItemT = TypeVar("ItemT")
 NewItemT = TypeVar("NewItemT")
+SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
 
 
 class PageQuery(RequestModel):
@@ -43,6 +44,28 @@ def decode_cursor(cursor: str, value_types: Sequence[type]) -> list[Any]:
         ) from error
 
 
+def count_rows(statement: SelectBase) -> int:
+    return db.session.execute(select(func.count()).select_from(statement.subquery())).scalar_one()
+
+
+def limit_to_page(
+    statement: SelectT,
+    query: PageQuery,
+    order_by: Sequence[SQLColumnExpression[Any]],
+    *,
+    descending: bool = False,
+) -> SelectT:
+    """Select the rows of the page in order, and one more to detect a next page."""
+    sort_key = tuple_(*order_by)
+    if query.cursor:
+        column_types = sort_key.type.types
+        values = decode_cursor(query.cursor, [item.python_type for item in column_types])
+        boundary = tuple_(*map(literal, values, column_types))
+        statement = statement.where(sort_key < boundary if descending else sort_key > boundary)
+    order = [column.desc() if descending else column for column in order_by]
+    return statement.order_by(*order).limit(query.limit + 1)
+
+
 def fetch_page(
     statement: Select[*tuple[Any, ...]],
     query: PageQuery,
@@ -50,39 +73,26 @@ def fetch_page(
     order_by: Sequence[SQLColumnExpression[Any]],
     serialize: Callable[..., ItemT],
     descending: bool = False,
-    count_statement: Select[int] | None = None,
+    total_count: int | None = None,
 ) -> Page[ItemT]:
     """Return one page of `statement`.
 
     The `order_by` columns must be non-null and unique together, so end them with an id.
     `serialize` receives each row's selected columns as positional arguments.
-    `count_statement` replaces the count of `statement` with a cheaper equivalent.
+    Pass `total_count` if a cheaper query than a count of `statement` gives it.
     """
-    if count_statement is None:
-        count_statement = select(func.count()).select_from(statement.subquery())
-
     keys: list[Label[Any]] = [
         column.label(f"sort_key_{index}") for index, column in enumerate(order_by)
     ]
-    if query.cursor:
-        values = decode_cursor(query.cursor, [key.type.python_type for key in keys])
-        boundary = tuple_(
-            *(literal(value, key.type) for value, key in zip(values, keys, strict=True))
-        )
-        sort_key = tuple_(*order_by)
-        statement = statement.where(sort_key < boundary if descending else sort_key > boundary)
-
-    rows = db.session.execute(
-        statement.add_columns(*keys)
-        .order_by(*(key.desc() if descending else key for key in keys))
-        .limit(query.limit + 1)
-    ).all()
+    page_statement = limit_to_page(statement.add_columns(*keys), query, keys, descending=descending)
+    rows = [] if total_count == 0 else db.session.execute(page_statement).all()
     page_rows = rows[: query.limit]
     next_cursor = None
     if len(rows) > query.limit:
         next_cursor = urlsafe_b64encode(to_json(page_rows[-1][-len(keys) :])).decode()
-    is_only_page = not query.cursor and not next_cursor
-    total_count = len(rows) if is_only_page else db.session.execute(count_statement).scalar_one()
+    if total_count is None:
+        is_only_page = not query.cursor and not next_cursor
+        total_count = len(rows) if is_only_page else count_rows(statement)
     return Page(
         items=[serialize(*row[: -len(keys)]) for row in page_rows],
         next_cursor=next_cursor,

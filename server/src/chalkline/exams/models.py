@@ -99,8 +99,10 @@ class Exam(InstituteRecord):
     published_at: Mapped[datetime | None]
     released_at: Mapped[datetime | None]
     has_attempts: Mapped[bool] = mapped_column(default=False)
-    # The key of the paper cache. Replace it whenever the exam's ExamQuestion rows change.
+
+    # The key of the paper cache, and MAX_SCORE_SUM. record_paper_change sets both.
     paper_version: Mapped[UUID] = mapped_column(default=uuid4)
+    max_score: Mapped[Decimal] = mapped_column(Numeric(10, 2), server_default="0")
 
     batch_links: Mapped[list[ExamBatch]] = relationship(cascade="all, delete-orphan")
 

@@ -1,5 +1,6 @@
 """Copies bank questions into an exam and applies its marking scheme."""
 
+from decimal import Decimal
 from uuid import uuid4
 
 from sqlalchemy import delete, select
@@ -7,7 +8,7 @@ from sqlalchemy import delete, select
 from chalkline.core.access import Actor
 from chalkline.core.database import db
 from chalkline.core.errors import NotFoundError
-from chalkline.exams.models import Exam, ExamQuestion
+from chalkline.exams.models import MAX_SCORE_SUM, Exam, ExamQuestion
 from chalkline.exams.schemas import PaperSettings
 from chalkline.questions.models import CONTENT_FIELD_NAMES, Question, QuestionContent
 
@@ -52,4 +53,11 @@ def replace_copies(exam: Exam, copies: list[ExamQuestion]) -> None:
     for copy in copies:
         copy.exam_id = exam.id
     db.session.add_all(copies)
+    record_paper_change(exam)
+
+
+def record_paper_change(exam: Exam) -> None:
+    """Call this after every change to the ExamQuestion rows of `exam`."""
     exam.paper_version = uuid4()
+    max_score = db.session.scalar(select(MAX_SCORE_SUM).where(ExamQuestion.exam_id == exam.id))
+    exam.max_score = max_score or Decimal(0)

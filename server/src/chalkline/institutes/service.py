@@ -1,5 +1,5 @@
 import re
-from datetime import date
+from datetime import date, datetime, time
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -37,6 +37,10 @@ def load_institute(actor: Actor) -> Institute:
 
 def get_local_date(institute: Institute) -> date:
     return get_current_time().astimezone(ZoneInfo(institute.timezone)).date()
+
+
+def get_day_start(institute: Institute, day: date) -> datetime:
+    return datetime.combine(day, time.min, ZoneInfo(institute.timezone))
 
 
 def update_institute(actor: Actor, body: InstituteUpdate) -> Institute:

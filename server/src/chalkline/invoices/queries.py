@@ -36,7 +36,8 @@ from chalkline.members.models import BatchMember, Member
 IS_OPEN_TRANSFER = (PaymentIntent.status == IntentStatus.OPEN) & (
     PaymentIntent.method == PaymentMethod.TRANSFER
 )
-IS_UNTOUCHED = Invoice.status.in_([InvoiceStatus.DUE, InvoiceStatus.FAILED]) & (
+IS_VOID = (Invoice.status == InvoiceStatus.CANCELLED) & (Invoice.paid_amount == 0)
+HAS_NO_PAYMENT = Invoice.status.in_([InvoiceStatus.DUE, InvoiceStatus.FAILED]) & (
     Invoice.paid_amount == 0
 )
 
@@ -123,7 +124,7 @@ def find_current_intent(invoice: Invoice) -> PaymentIntent | None:
 def count_cancellable_group(actor: Actor, invoice: Invoice) -> int:
     if actor.role is not Role.MANAGEMENT or invoice.group_id is None:
         return 0
-    statement = select(func.count()).where(Invoice.group_id == invoice.group_id, IS_UNTOUCHED)
+    statement = select(func.count()).where(Invoice.group_id == invoice.group_id, HAS_NO_PAYMENT)
     return db.session.execute(statement).scalar_one()
 
 

@@ -12,7 +12,7 @@ from chalkline.institutes.models import Institute
 from chalkline.institutes.signals import currency_changing
 from chalkline.invoices import ledger
 from chalkline.invoices.models import Invoice, InvoiceStatus
-from chalkline.invoices.queries import IS_UNTOUCHED, load_invoice
+from chalkline.invoices.queries import HAS_NO_PAYMENT, IS_VOID, load_invoice
 from chalkline.invoices.schemas import (
     BulkInvoiceCreate,
     BulkInvoiceResult,
@@ -20,8 +20,7 @@ from chalkline.invoices.schemas import (
     InvoiceCreate,
     InvoiceUpdate,
 )
-from chalkline.members.enrolment import IS_ACTIVE_STUDENT
-from chalkline.members.models import BatchMember, Member
+from chalkline.members.models import IS_ACTIVE_STUDENT, BatchMember, Member
 from chalkline.members.scope import authorize_batches
 
 
@@ -154,7 +153,7 @@ def cancel_invoice_group(actor: Actor, invoice_id: UUID) -> Invoice:
         return cancel_invoice(actor, invoice_id)
     db.session.execute(
         update(Invoice)
-        .where(Invoice.group_id == invoice.group_id, IS_UNTOUCHED)
+        .where(Invoice.group_id == invoice.group_id, HAS_NO_PAYMENT)
         .values(status=InvoiceStatus.CANCELLED)
     )
     db.session.commit()
@@ -163,12 +162,9 @@ def cancel_invoice_group(actor: Actor, invoice_id: UUID) -> Invoice:
 
 
 @currency_changing.connect
-def refuse_currency_change(institute: Institute) -> None:
+def validate_currency_change(institute: Institute) -> None:
     """Amounts are stored without a currency, so changing it would change what they mean."""
-    has_invoices = exists().where(
-        Invoice.institute_id == institute.id,
-        (Invoice.status != InvoiceStatus.CANCELLED) | (Invoice.paid_amount > 0),
-    )
+    has_invoices = exists().where(Invoice.institute_id == institute.id, ~IS_VOID)
     if db.session.scalar(select(has_invoices)):
         raise ConflictError(
             "currency_in_use", f"Invoices exist in currency={institute.currency}", field="currency"

@@ -1,10 +1,9 @@
 """Lists of classes."""
 
 from collections.abc import Sequence
-from datetime import datetime, time, timedelta
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, func, select, true
 from sqlalchemy.orm import aliased
@@ -14,7 +13,7 @@ from chalkline.core.clock import get_current_time
 from chalkline.core.database import db
 from chalkline.core.pagination import Page, fetch_page
 from chalkline.institutes.models import Classroom, Subject
-from chalkline.institutes.service import get_local_date, load_institute
+from chalkline.institutes.service import get_day_start, get_local_date, load_institute
 from chalkline.live_classes.access import build_visibility_condition
 from chalkline.live_classes.models import Attendance, LiveClass, LiveClassStatus
 from chalkline.live_classes.schemas import (
@@ -84,9 +83,7 @@ def build_view_condition(actor: Actor, view: LiveClassView | None) -> ColumnElem
             return ~is_upcoming
         case LiveClassView.TODAY:
             institute = load_institute(actor)
-            start = datetime.combine(
-                get_local_date(institute), time(), ZoneInfo(institute.timezone)
-            )
+            start = get_day_start(institute, get_local_date(institute))
             end = start + timedelta(days=1)
             return IS_LIVE | ((LiveClass.starts_at >= start) & (LiveClass.starts_at < end))
         case None:

@@ -6,11 +6,9 @@ from sqlalchemy.dialects.postgresql import insert
 from chalkline.core.access import Actor, Role
 from chalkline.core.database import db
 from chalkline.core.errors import InvalidInputError
-from chalkline.members.models import BatchMember, Member, MemberStatus
+from chalkline.members.models import IS_ACTIVE_STUDENT, BatchMember, Member, MemberStatus
 from chalkline.members.schemas import BatchMove, MemberCounts
 from chalkline.members.scope import authorize_batches
-
-IS_ACTIVE_STUDENT = (Member.role == Role.STUDENT) & (Member.status == MemberStatus.ACTIVE)
 
 
 def count_members(actor: Actor) -> MemberCounts:

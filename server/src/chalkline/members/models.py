@@ -1,7 +1,16 @@
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, func, text
+from sqlalchemy import (
+    CheckConstraint,
+    ForeignKey,
+    Index,
+    Text,
+    UniqueConstraint,
+    exists,
+    func,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from chalkline.core.access import Role
@@ -36,6 +45,12 @@ class Member(InstituteRecord):
         UniqueConstraint("phone", "institute_id", name="uq_members_phone"),
         CheckConstraint("email IS NOT NULL OR phone IS NOT NULL", name="has_contact"),
         Index("ix_members_name", "institute_id", text("lower(name)"), "id"),
+        Index("ix_members_role", "institute_id", "role", "id", postgresql_include=["status"]),
+        Index(
+            "ix_members_not_active_student",
+            "id",
+            postgresql_where="role <> 'student' OR status <> 'active'",
+        ),
         Index(
             "ix_members_search",
             "name",
@@ -61,5 +76,11 @@ class Member(InstituteRecord):
         return [link.batch_id for link in self.batch_links]
 
 
+IS_ACTIVE_STUDENT = (Member.role == Role.STUDENT) & (Member.status == MemberStatus.ACTIVE)
+# IS_ACTIVE_STUDENT for a BatchMember. Excluding the few other members is cheaper than a join.
+LINKS_ACTIVE_STUDENT = ~(
+    exists().where(Member.id == BatchMember.member_id, ~IS_ACTIVE_STUDENT).correlate(BatchMember)
+)
+LOWERCASE_NAME = func.lower(Member.name, type_=Text)
 # Within one institute, PostgreSQL reads this order from ix_members_name.
-NAME_ORDER = (func.lower(Member.name, type_=Text), Member.id)
+NAME_ORDER = (LOWERCASE_NAME, Member.id)

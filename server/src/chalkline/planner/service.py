@@ -13,7 +13,7 @@ from chalkline.core.pagination import Page, fetch_page
 from chalkline.exams.models import Exam, ExamBatch, ExamKind, ExamStatus
 from chalkline.exams.schemas import ExamSummary
 from chalkline.exams.service import load_exam, select_visible_exams
-from chalkline.institutes.models import Institute
+from chalkline.institutes.service import load_institute
 from chalkline.members.scope import select_visible_batch_ids
 from chalkline.planner.schemas import DuplicateValues, OverlapRequest, PlannedExam, PlannerQuery
 from chalkline.questions.models import Question
@@ -26,7 +26,7 @@ Instant = datetime | SQLColumnExpression[datetime]
 
 
 def load_timezone(actor: Actor) -> ZoneInfo:
-    return ZoneInfo(db.session.get_one(Institute, actor.institute_id).timezone)
+    return ZoneInfo(load_institute(actor).timezone)
 
 
 def build_overlap_condition(opens_at: Instant, closes_at: Instant) -> ColumnElement[bool]:

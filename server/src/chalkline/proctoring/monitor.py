@@ -2,12 +2,16 @@
 
 from collections.abc import Collection
 from functools import lru_cache
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
+    ColumnElement,
     Executable,
+    Result,
     Select,
+    SQLColumnExpression,
     Text,
     Uuid,
     and_,
@@ -18,19 +22,25 @@ from sqlalchemy import (
     func,
     literal,
     select,
+    true,
+    union,
+    union_all,
 )
-from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import aliased
+from sqlalchemy.dialects.postgresql import JSONB, distinct_on
 
-from chalkline.attempts.assignments import select_answered_count
-from chalkline.attempts.loaders import build_visibility_condition
-from chalkline.attempts.models import Attempt, AttemptStatus
+from chalkline.attempts.models import Answer, Attempt, AttemptStatus
 from chalkline.core.access import Actor, Role
 from chalkline.core.database import db
-from chalkline.core.pagination import Page, PageQuery, fetch_page
+from chalkline.core.pagination import Page, PageQuery, fetch_page, limit_to_page
 from chalkline.exams.models import ExamBatch
 from chalkline.exams.service import load_exam
-from chalkline.members.models import NAME_ORDER, BatchMember, Member, MemberStatus
+from chalkline.members.models import (
+    LINKS_ACTIVE_STUDENT,
+    LOWERCASE_NAME,
+    NAME_ORDER,
+    BatchMember,
+    Member,
+)
 from chalkline.members.scope import select_visible_batch_ids
 from chalkline.proctoring.models import IdentityReview, Presence, ProctorEvent, ProctorEventType
 from chalkline.proctoring.schemas import MonitorRow, MonitorSummary
@@ -51,7 +61,6 @@ SELECT_ROWS = select(
     Member.name,
     Attempt.id.label("attempt_id"),
     func.coalesce(cast(Attempt.status, Text), "not_started").label("status"),
-    select_answered_count().label("answered_count"),
     Attempt.deadline,
     Attempt.locked_at,
     Attempt.score,
@@ -62,73 +71,100 @@ SELECT_ROWS = select(
     LAST_PRESENCE_AT.label("last_seen_at"),
 ).select_from(Member)
 
+# The answers of concurrent attempts share heap pages, which one scan reads only once.
+SELECT_ANSWERED_COUNTS = (
+    select(Answer.attempt_id, func.count().filter(func.cardinality(Answer.values) > 0))
+    .where(Answer.attempt_id == any_(bindparam("attempt_ids", type_=ARRAY(Uuid))))
+    .group_by(Answer.attempt_id)
+)
+
+
+def build_batch_condition(actor: Actor, batch_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """Management sees every batch of an exam that load_exam has authorized."""
+    if actor.role is Role.MANAGEMENT:
+        return true()
+    return batch_id.in_(select_visible_batch_ids(actor))
+
+
+def select_member_id_sets(actor: Actor, exam_id: UUID) -> tuple[Select[UUID], Select[UUID]]:
+    """Select the actor's students who are assigned the exam, and those who have attempted it."""
+    batch_ids = select(ExamBatch.batch_id).where(
+        ExamBatch.exam_id == exam_id, build_batch_condition(actor, ExamBatch.batch_id)
+    )
+    assigned_ids = select(BatchMember.member_id).where(
+        BatchMember.batch_id.in_(batch_ids), LINKS_ACTIVE_STUDENT
+    )
+    attempted_ids = select(Attempt.member_id).where(
+        Attempt.exam_id == exam_id, build_batch_condition(actor, Attempt.batch_id)
+    )
+    return assigned_ids, attempted_ids
+
 
 @lru_cache(maxsize=256)
-def select_monitored_member_ids(actor: Actor, exam_id: UUID) -> Select[UUID]:
-    """Select the actor's students who are assigned the exam or have attempted it."""
-    assigned_ids = (
-        select(BatchMember.member_id)
-        .join(ExamBatch, ExamBatch.batch_id == BatchMember.batch_id)
-        .where(
-            ExamBatch.exam_id == exam_id, ExamBatch.batch_id.in_(select_visible_batch_ids(actor))
-        )
-    )
-    is_assigned = and_(
-        Member.role == Role.STUDENT,
-        Member.status == MemberStatus.ACTIVE,
-        Member.id.in_(assigned_ids),
-    )
-    has_attempt = exists().where(
-        Attempt.member_id == Member.id,
-        Attempt.exam_id == exam_id,
-        build_visibility_condition(actor),
-    )
-    return select(Member.id).where(
-        Member.institute_id == actor.institute_id, is_assigned | has_attempt
-    )
+def select_student_count(actor: Actor, exam_id: UUID) -> Select[int]:
+    member_ids = union_all(*select_member_id_sets(actor, exam_id)).subquery()
+    return select(func.count(member_ids.c.member_id.distinct()))
+
+
+@lru_cache(maxsize=256)
+def select_sort_key_sets(actor: Actor, exam_id: UUID) -> list[Select[str, UUID]]:
+    sort_keys = select(LOWERCASE_NAME.label("lowercase_name"), Member.id)
+    return [
+        sort_keys.where(Member.institute_id == actor.institute_id, Member.id.in_(member_ids))
+        for member_ids in select_member_id_sets(actor, exam_id)
+    ]
 
 
 @lru_cache(maxsize=256)
 def select_latest_rows(actor: Actor, exam_id: UUID) -> Executable:
     """Select the rows of the parameter `member_ids`. Building this costs more than running it."""
-    later = aliased(Attempt)
-    has_later_attempt = exists().where(
-        later.member_id == Attempt.member_id,
-        later.exam_id == exam_id,
-        later.number > Attempt.number,
-    )
-    is_latest_attempt = and_(
+    is_visible_attempt = and_(
         Attempt.member_id == Member.id,
         Attempt.exam_id == exam_id,
-        build_visibility_condition(actor),
-        ~has_later_attempt,
+        build_batch_condition(actor, Attempt.batch_id),
     )
     return (
-        SELECT_ROWS.outerjoin(Attempt, is_latest_attempt)
+        SELECT_ROWS.outerjoin(Attempt, is_visible_attempt)
         .where(Member.id == any_(bindparam("member_ids", type_=ARRAY(Uuid))))
-        .order_by(*NAME_ORDER)
+        .ext(distinct_on(*NAME_ORDER))
+        .order_by(*NAME_ORDER, Attempt.number.desc())
     )
+
+
+def serialize_rows(result: Result[*tuple[Any, ...]]) -> list[MonitorRow]:
+    column_names = list(result.keys())
+    rows = [dict(zip(column_names, row, strict=True)) for row in result]
+    parameters = {"attempt_ids": [row["attempt_id"] for row in rows if row["attempt_id"]]}
+    answered_counts = dict(db.session.execute(SELECT_ANSWERED_COUNTS, parameters).all())
+    return [
+        MonitorRow(**row, answered_count=answered_counts.get(row["attempt_id"], 0)) for row in rows
+    ]
 
 
 def load_rows(actor: Actor, exam_id: UUID, member_ids: Collection[UUID]) -> list[MonitorRow]:
-    rows = db.session.execute(select_latest_rows(actor, exam_id), {"member_ids": list(member_ids)})
-    column_names = list(rows.keys())
-    return [MonitorRow.model_validate(dict(zip(column_names, row, strict=True))) for row in rows]
+    statement = select_latest_rows(actor, exam_id)
+    return serialize_rows(db.session.execute(statement, {"member_ids": list(member_ids)}))
 
 
 def load_attempt_row(attempt: Attempt) -> MonitorRow:
     statement = SELECT_ROWS.join(Attempt).where(Attempt.id == attempt.id)
-    return MonitorRow.model_validate(db.session.execute(statement).one())
+    [row] = serialize_rows(db.session.execute(statement))
+    return row
 
 
 def list_rows(actor: Actor, exam_id: UUID, query: PageQuery) -> Page[MonitorRow]:
     """Page by name: an order by status would move rows between pages during an exam."""
     load_exam(actor, exam_id)
+    # A page of the union lies within the same page of each set, which ix_members_name can supply.
+    candidates = union(
+        *(limit_to_page(keys, query, NAME_ORDER) for keys in select_sort_key_sets(actor, exam_id))
+    ).subquery()
     page = fetch_page(
-        select_monitored_member_ids(actor, exam_id),
+        select(candidates.c.id),
         query,
-        order_by=NAME_ORDER,
+        order_by=[candidates.c.lowercase_name, candidates.c.id],
         serialize=lambda member_id: member_id,
+        total_count=db.session.scalars(select_student_count(actor, exam_id)).one(),
     )
     return page.replace_items(load_rows(actor, exam_id, page.items))
 
@@ -138,5 +174,5 @@ def summarize_exam(actor: Actor, exam_id: UUID) -> MonitorSummary:
     counts = select(
         func.count().filter(Attempt.status == AttemptStatus.IN_PROGRESS).label("writing_count"),
         func.count().filter(Attempt.status == AttemptStatus.LOCKED).label("locked_count"),
-    ).where(Attempt.exam_id == exam_id, build_visibility_condition(actor))
+    ).where(Attempt.exam_id == exam_id, build_batch_condition(actor, Attempt.batch_id))
     return MonitorSummary.model_validate(db.session.execute(counts).one())

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Callable, Iterator, Sequence
 from decimal import Decimal
+from functools import lru_cache
 from secrets import token_hex
 from uuid import UUID
 
@@ -27,6 +28,7 @@ HEADING_PREFIX_PATTERN = re.compile(
 ImageStore = Callable[[ImageFile | None], str | None]
 
 
+@lru_cache
 def normalize_subject_name(name: str) -> str:
     return re.sub(r"^math(ematic)?s$", "math", re.sub(r"[\s.:_-]", "", name.casefold()))
 
@@ -50,6 +52,7 @@ def match_subjects(
             yield ids_by_name.get(normalize_subject_name(question.sheet_name), section_subject_id)
 
 
+@lru_cache
 def parse_marks(cell: str) -> Decimal | None:
     """The sign is dropped, because sheets write a penalty as either 1 or -1."""
     match = MARKS_PATTERN.fullmatch(cell)

@@ -50,8 +50,8 @@ def convert_to_question(draft: QuestionDraft) -> QuestionCreate:
 
 
 def build_content(draft: QuestionDraft) -> dict[str, Any]:
-    """Return the columns of the draft's bank question, or raise InvalidInputError."""
-    return build_question_content(convert_to_question(draft))
+    """Return the columns of the bank question of a draft in which refresh_draft found no error."""
+    return build_question_content(convert_to_question(draft) if draft.is_printed else draft)
 
 
 def find_error(draft: QuestionDraft) -> InvalidInputError | None:

@@ -1,8 +1,8 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field, GetPydanticSchema, StringConstraints, TypeAdapter
 
 from chalkline.core.schemas import (
     OMITTED,
@@ -66,6 +66,15 @@ class QuestionDraft(QuestionContentResponse):
     question_id: UUID | None = None
 
 
+# A QuestionDraft in its stored JSON form, which a response carries without validating it again.
+DraftDocument = Annotated[
+    dict[str, Any],
+    GetPydanticSchema(
+        get_pydantic_json_schema=lambda _, handler: handler(TypeAdapter(QuestionDraft).core_schema)
+    ),
+]
+
+
 class QuestionImportSummary(ResponseModel):
     id: UUID
     file_name: str
@@ -80,7 +89,7 @@ class QuestionImportSummary(ResponseModel):
 
 
 class QuestionImportResponse(QuestionImportSummary):
-    drafts: list[QuestionDraft]
+    drafts: list[DraftDocument]
     missing_numbers: list[int] = Field(description="Gaps in the numbering of the drafts.")
     question_ids: list[UUID] = Field(description="The added questions still in the bank, in order.")
 

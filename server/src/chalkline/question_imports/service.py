@@ -5,6 +5,7 @@ from itertools import pairwise
 from urllib.parse import unquote
 from uuid import UUID, uuid4
 
+from pydantic_core import from_json
 from sqlalchemy import select
 
 from chalkline.core.access import Actor, Role
@@ -18,7 +19,7 @@ from chalkline.question_imports import storage
 from chalkline.question_imports.jobs import fail_overdue_imports, is_import_overdue
 from chalkline.question_imports.models import QuestionImport
 from chalkline.question_imports.schemas import (
-    QuestionDraft,
+    DraftDocument,
     QuestionImportResponse,
     QuestionImportSummary,
     QuestionImportUpload,
@@ -84,17 +85,17 @@ def list_imports(actor: Actor, query: PageQuery) -> Page[QuestionImportSummary]:
     )
 
 
-def list_missing_numbers(drafts: Sequence[QuestionDraft]) -> list[int]:
+def list_missing_numbers(drafts: Sequence[DraftDocument]) -> list[int]:
     return [
         number
-        for previous, current in pairwise([0, *(draft.number for draft in drafts)])
+        for previous, current in pairwise([0, *(draft["number"] for draft in drafts)])
         if current - previous <= MAX_NUMBERING_GAP
         for number in range(previous + 1, current)
     ]
 
 
-def list_added_question_ids(drafts: Sequence[QuestionDraft]) -> list[UUID]:
-    ids = [draft.question_id for draft in drafts if draft.question_id]
+def list_added_question_ids(drafts: Sequence[DraftDocument]) -> list[UUID]:
+    ids = [UUID(draft["questionId"]) for draft in drafts if draft["questionId"]]
     existing_ids = set(db.session.scalars(select(Question.id).where(Question.id.in_(ids))))
     return [question_id for question_id in ids if question_id in existing_ids]
 
@@ -103,7 +104,8 @@ def describe_import(actor: Actor, import_id: UUID) -> QuestionImportResponse:
     question_import = load_import(actor, import_id)
     if is_import_overdue(question_import):
         fail_overdue_imports(question_import.created_by)
-    drafts = storage.load_drafts(import_id) if question_import.draft_count else []
+    documents = storage.load_documents(import_id) if question_import.draft_count else []
+    drafts = [from_json(document) for document in documents]
     return QuestionImportResponse(
         **dict(QuestionImportSummary.model_validate(question_import)),
         drafts=drafts,

@@ -54,12 +54,16 @@ def get_upload_path(import_id: UUID) -> Path:
     return get_settings().media_directory / "question_imports" / import_id.hex
 
 
-def load_drafts(import_id: UUID, draft_ids: Sequence[int] | None = None) -> list[QuestionDraft]:
+def load_documents(import_id: UUID, draft_ids: Sequence[int] | None = None) -> Sequence[str]:
+    """Return the JSON text of each draft."""
     statement = select(cast(StoredDraft.data, Text)).where(StoredDraft.import_id == import_id)
     if draft_ids is not None:
         statement = statement.where(StoredDraft.id.in_(draft_ids))
-    documents = db.session.scalars(statement.order_by(StoredDraft.id))
-    return list(map(QuestionDraft.model_validate_json, documents))
+    return db.session.scalars(statement.order_by(StoredDraft.id)).all()
+
+
+def load_drafts(import_id: UUID, draft_ids: Sequence[int] | None = None) -> list[QuestionDraft]:
+    return list(map(QuestionDraft.model_validate_json, load_documents(import_id, draft_ids)))
 
 
 def save_drafts(import_id: UUID, drafts: Sequence[QuestionDraft]) -> None:

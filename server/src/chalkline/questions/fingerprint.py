@@ -14,7 +14,8 @@ def normalize_wording(text: str) -> str:
 
 def calculate_fingerprint(text: str, option_texts: Iterable[str]) -> str | None:
     """Hash the wording, ignoring case, spacing and option order. A bare picture has none."""
-    stem, *options = map(normalize_wording, (text, *option_texts))
+    # No stored text contains NUL, so it can separate the texts during one pass over all of them.
+    stem, *options = normalize_wording("\0".join([text, *option_texts])).split("\0")
     if not stem:
         return None
     return blake2b("\n".join([stem, *sorted(options)]).encode(), digest_size=12).hexdigest()

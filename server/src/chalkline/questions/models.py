@@ -7,7 +7,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, Text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from chalkline.core.database import InstituteRecord
+from chalkline.core.database import Base, InstituteRecord
 
 
 class QuestionType(StrEnum):
@@ -54,14 +54,6 @@ class Question(QuestionContent, InstituteRecord):
         CheckConstraint("marks > 0 AND negative >= 0", name="marks_sign"),
         Index("ix_questions_recency", "institute_id", "created_at", "id"),
         Index("ix_questions_topic", "subject_id", "topic", "institute_id"),
-        Index(
-            "ix_questions_search",
-            "text",
-            "printed_text",
-            "topic",
-            postgresql_using="gin",
-            postgresql_ops=dict.fromkeys(["text", "printed_text", "topic"], "gin_trgm_ops"),
-        ),
     )
 
     # The text read from a question that was added as printed. It serves only the search.
@@ -69,3 +61,31 @@ class Question(QuestionContent, InstituteRecord):
     fingerprint: Mapped[str | None] = mapped_column(index=True)
     source: Mapped[QuestionSource]
     created_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
+
+
+class QuestionSearchEntry(Base):
+    """What the bank's filters read. Triggers on `questions` write it in the same transaction.
+
+    A search for a common word reads every row to count its matches, and these rows are a third
+    of the size of a question's.
+    """
+
+    __tablename__ = "question_search_entries"
+    __table_args__ = (
+        Index(
+            "ix_question_search_entries_text",
+            "text",
+            postgresql_using="gin",
+            postgresql_ops={"text": "gin_trgm_ops"},
+        ),
+    )
+
+    question_id: Mapped[UUID] = mapped_column(
+        ForeignKey("questions.id", ondelete="CASCADE"), primary_key=True
+    )
+    institute_id: Mapped[UUID] = mapped_column(index=True)
+    subject_id: Mapped[UUID]
+    topic: Mapped[str]
+    type: Mapped[QuestionType]
+    # The question's text, printed_text and topic, in lower case.
+    text: Mapped[str]

@@ -1,15 +1,16 @@
+import re
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import ColumnElement, Select, func, select, text
 
 from chalkline.core.access import Actor
 from chalkline.core.database import apply_changes, db, load_record
 from chalkline.core.errors import InvalidInputError
-from chalkline.core.pagination import Page, fetch_page
+from chalkline.core.pagination import Page, count_rows, fetch_page
 from chalkline.images.service import authorize_image_urls
 from chalkline.institutes.models import Subject
 from chalkline.questions.fingerprint import calculate_fingerprint
-from chalkline.questions.models import Question
+from chalkline.questions.models import Question, QuestionSearchEntry
 from chalkline.questions.option_flags import is_summary_option, requires_option_order
 from chalkline.questions.schemas import (
     MAX_SELECTION_SIZE,
@@ -27,40 +28,52 @@ from chalkline.questions.schemas import (
 from chalkline.questions.signals import question_deleted
 from chalkline.questions.validation import build_question_content
 
+LIKE_METACHARACTER_PATTERN = re.compile(r"[\\%_]")
+
 
 def build_conditions(actor: Actor, filters: QuestionFilter) -> list[ColumnElement[bool]]:
-    conditions = [Question.institute_id == actor.institute_id]
+    entry = QuestionSearchEntry
+    conditions = [entry.institute_id == actor.institute_id]
     if filters.subject_id:
-        conditions.append(Question.subject_id == filters.subject_id)
+        conditions.append(entry.subject_id == filters.subject_id)
     if filters.topic:
-        conditions.append(Question.topic == filters.topic)
+        conditions.append(entry.topic == filters.topic)
     if filters.type:
-        conditions.append(Question.type == filters.type)
+        conditions.append(entry.type == filters.type)
     if filters.search:
-        conditions.append(
-            or_(
-                Question.text.icontains(filters.search, autoescape=True),
-                Question.printed_text.icontains(filters.search, autoescape=True),
-                Question.topic.icontains(filters.search, autoescape=True),
-            )
-        )
+        escaped_search = LIKE_METACHARACTER_PATTERN.sub(r"\\\g<0>", filters.search)
+        # str.lower() differs from PostgreSQL's lower() on some letters, such as a final Σ.
+        conditions.append(entry.text.contains(func.lower(escaped_search)))
     return conditions
 
 
+def select_questions(actor: Actor, filters: QuestionFilter) -> Select[Question]:
+    return (
+        select(Question)
+        .join(QuestionSearchEntry)
+        .where(Question.institute_id == actor.institute_id, *build_conditions(actor, filters))
+    )
+
+
 def list_questions(actor: Actor, query: QuestionQuery) -> Page[QuestionResponse]:
+    if query.search:
+        # The planner underestimates LIKE on long texts, and would scan a large bank on one core.
+        db.session.execute(text("SET LOCAL parallel_setup_cost = 300"))
+    total_count = count_rows(select(QuestionSearchEntry).where(*build_conditions(actor, query)))
     return fetch_page(
-        select(Question).where(*build_conditions(actor, query)),
+        select_questions(actor, query),
         query,
         order_by=[Question.created_at, Question.id],
         descending=True,
         serialize=QuestionResponse.model_validate,
+        total_count=total_count,
     )
 
 
 def list_question_ids(actor: Actor, filters: QuestionFilter) -> QuestionIds:
     ids = db.session.scalars(
-        select(Question.id)
-        .where(*build_conditions(actor, filters))
+        select_questions(actor, filters)
+        .with_only_columns(Question.id)
         .order_by(Question.created_at, Question.id)
         .limit(MAX_SELECTION_SIZE + 1)
     ).all()
@@ -72,11 +85,13 @@ def list_question_ids(actor: Actor, filters: QuestionFilter) -> QuestionIds:
 
 
 def list_topics(actor: Actor, query: TopicQuery) -> Page[TopicResponse]:
-    conditions = build_conditions(actor, QuestionFilter(subject_id=query.subject_id))
+    statement = select(Question.topic, func.count()).where(
+        Question.institute_id == actor.institute_id, Question.topic != ""
+    )
+    if query.subject_id:
+        statement = statement.where(Question.subject_id == query.subject_id)
     return fetch_page(
-        select(Question.topic, func.count())
-        .where(*conditions, Question.topic != "")
-        .group_by(Question.topic),
+        statement.group_by(Question.topic),
         query,
         order_by=[Question.topic],
         serialize=lambda name, count: TopicResponse(name=name, question_count=count),

@@ -6,10 +6,12 @@ from chalkline.core.errors import InvalidInputError
 from chalkline.questions.models import CONTENT_FIELD_NAMES, QuestionType
 from chalkline.questions.numbers import DEFAULT_TOLERANCE, parse_number
 from chalkline.questions.option_flags import is_summary_option, requires_option_order
-from chalkline.questions.schemas import OptionInput, QuestionCreate
+from chalkline.questions.schemas import Option, OptionInput, QuestionContentResponse, QuestionCreate
+
+QuestionFields = QuestionCreate | QuestionContentResponse
 
 
-def validate_numeric_key(question: QuestionCreate) -> None:
+def validate_numeric_key(question: QuestionFields) -> None:
     for value in question.correct:
         key = parse_number(value, field="correct")
         if question.tolerance is None and 0 < abs(key) <= DEFAULT_TOLERANCE:
@@ -20,7 +22,7 @@ def validate_numeric_key(question: QuestionCreate) -> None:
             )
 
 
-def validate_options(question: QuestionCreate) -> None:
+def validate_options(question: QuestionFields) -> None:
     option_ids = {option.id for option in question.options}
     if len(option_ids) != len(question.options):
         raise InvalidInputError("duplicate_option", "Option ids must be unique", field="options")
@@ -45,7 +47,7 @@ def validate_options(question: QuestionCreate) -> None:
         )
 
 
-def serialize_option(option: OptionInput) -> dict[str, Any]:
+def serialize_option(option: OptionInput | Option) -> dict[str, Any]:
     keeps_position = option.keeps_position
     if keeps_position is None:
         keeps_position = is_summary_option(option.text)
@@ -57,7 +59,7 @@ def serialize_option(option: OptionInput) -> dict[str, Any]:
     }
 
 
-def validate_question(question: QuestionCreate) -> None:
+def validate_question(question: QuestionFields) -> None:
     if not (question.text or question.image_url):
         raise InvalidInputError("empty_question", "text or imageUrl is required", field="text")
     if not question.correct:
@@ -68,7 +70,7 @@ def validate_question(question: QuestionCreate) -> None:
         validate_options(question)
 
 
-def build_question_content(question: QuestionCreate) -> dict[str, Any]:
+def build_question_content(question: QuestionFields) -> dict[str, Any]:
     """Validate `question` and return the values of its QuestionContent columns."""
     validate_question(question)
     content = {name: getattr(question, name) for name in CONTENT_FIELD_NAMES}

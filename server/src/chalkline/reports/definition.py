@@ -51,6 +51,8 @@ class Column:
     value: Expression | Lookup
     type: ReportValueType = ReportValueType.TEXT
     is_default: bool = True
+    # A value that sorts in the same order as `value` and is cheaper to compute for every row.
+    sort_value: Lookup | None = None
 
 
 @dataclass(frozen=True)

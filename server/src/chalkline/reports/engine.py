@@ -5,12 +5,12 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Date, Numeric, Text, cast, func
+from sqlalchemy import Date, Numeric, Text, func
 
 from chalkline.core.database import db
 from chalkline.core.errors import InvalidInputError
-from chalkline.core.pagination import Page, fetch_page
-from chalkline.members.models import Member
+from chalkline.core.pagination import Page, count_rows, fetch_page
+from chalkline.members.models import LOWERCASE_NAME, Member
 from chalkline.reports.definition import Column, Expression, Lookup, Report, Statement
 from chalkline.reports.schemas import (
     ReportBar,
@@ -24,7 +24,9 @@ from chalkline.reports.schemas import (
 
 EXPORT_CHUNK_ROW_COUNT = 2000
 # Keyset pagination cannot compare NULL, so a missing number sorts as this one.
-LOWEST_NUMBER = -(10**9)
+LOWEST_NUMBER = -(10**18)
+# With fewer matches, sorting them is faster than searching ix_members_name for a page of them.
+MIN_INDEX_SCAN_ROW_COUNT = 2000
 
 
 def find_column(report: Report, key: str, field: str) -> Column:
@@ -72,25 +74,26 @@ def get_page_value(column: Column) -> Expression:
     return apply_default(value.correlated, value) if isinstance(value, Lookup) else value
 
 
-def join_column(rows: Statement, column: Column) -> tuple[Statement, Expression]:
-    """Return `rows` with the join that computes `column` for every row, and the column's value."""
-    lookup = column.value
-    if not isinstance(lookup, Lookup):
-        return rows, lookup
-    bulk = lookup.bulk.subquery()
-    return rows.outerjoin(bulk, bulk.c.key == lookup.row_key), apply_default(bulk.c.value, lookup)
+def join_value(rows: Statement, value: Expression | Lookup) -> tuple[Statement, Expression]:
+    """Return `rows` with the join that computes `value` for every row, and its expression."""
+    if not isinstance(value, Lookup):
+        return rows, value
+    bulk = value.bulk.subquery()
+    return rows.outerjoin(bulk, bulk.c.key == value.row_key), apply_default(bulk.c.value, value)
 
 
-def join_sort_key(report: Report, rows: Statement, key: str | None) -> tuple[Statement, Expression]:
-    column = find_column(report, key, "sort") if key else report.columns[0]
-    rows, value = join_column(rows, column)
+def find_sort_column(report: Report, query: ReportQuery) -> Column:
+    return find_column(report, query.sort, "sort") if query.sort else report.columns[0]
+
+
+def join_sort_key(rows: Statement, column: Column) -> tuple[Statement, Expression]:
+    rows, value = join_value(rows, column.sort_value or column.value)
     if column.type is ReportValueType.DATE:
         return rows, func.coalesce(value, date.min, type_=Date)
     if column.type is not ReportValueType.TEXT:
-        return rows, cast(func.coalesce(value, LOWEST_NUMBER), Numeric)
+        return rows, func.coalesce(value, LOWEST_NUMBER, type_=Numeric)
     if value is Member.name:
-        # This form lets PostgreSQL read the page in the order of ix_members_name.
-        return rows.where(Member.institute_id == report.institute_id), func.lower(value, type_=Text)
+        return rows, LOWERCASE_NAME
     return rows, func.lower(func.coalesce(value, ""), type_=Text)
 
 
@@ -98,14 +101,18 @@ def list_rows(report: Report, query: ReportPageQuery) -> Page[ReportRow]:
     """Find the ids of the page's rows first, so that cells are computed for those rows only."""
     columns = choose_columns(report, query.columns)
     matching_rows = filter_rows(report, query)
-    rows, sort_key = join_sort_key(report, matching_rows, query.sort)
+    total_count = count_rows(matching_rows.with_only_columns(report.row_id))
+    rows, sort_key = join_sort_key(matching_rows, find_sort_column(report, query))
+    if sort_key is LOWERCASE_NAME and total_count >= MIN_INDEX_SCAN_ROW_COUNT:
+        # This condition lets PostgreSQL read the page in the order of ix_members_name.
+        rows = rows.where(Member.institute_id == report.institute_id)
     page: Page[UUID] = fetch_page(
         rows.with_only_columns(report.row_id),
         query,
         order_by=[sort_key, report.row_id],
         serialize=lambda row_id: row_id,
         descending=query.descending,
-        count_statement=matching_rows.with_only_columns(func.count()),
+        total_count=total_count,
     )
     statement = report.rows.with_only_columns(
         report.row_id, Member.id, *map(get_page_value, columns)
@@ -127,10 +134,10 @@ def format_cells(columns: list[Column], values: Sequence[Any]) -> dict[str, str 
 def export_rows(report: Report, query: ReportQuery) -> Iterator[Sequence[object]]:
     """Yield the header, and then every matching row."""
     columns = choose_columns(report, query.columns)
-    rows, sort_key = join_sort_key(report, filter_rows(report, query), query.sort)
+    rows, sort_key = join_sort_key(filter_rows(report, query), find_sort_column(report, query))
     values = []
     for column in columns:
-        rows, value = join_column(rows, column)
+        rows, value = join_value(rows, column.value)
         values.append(value)
     order = [key.desc() if query.descending else key for key in (sort_key, report.row_id)]
     statement = rows.with_only_columns(*values).order_by(*order)

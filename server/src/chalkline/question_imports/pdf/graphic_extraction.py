@@ -51,7 +51,7 @@ def is_rectangle(path: Any) -> bool:
 
 
 def classify_path(path: Any, box: Box) -> GraphicKind | None:
-    """Return None for a path that leaves no ink."""
+    """Return None for an invisible path."""
     fill_mode, is_stroked = ctypes.c_int(), ctypes.c_int()
     pdfium.FPDFPath_GetDrawMode(path, fill_mode, is_stroked)
     if not is_stroked.value:

@@ -65,7 +65,7 @@ def merge_stacked_rows(rows: Sequence[Row]) -> list[Row]:
     return [sorted(main_rows[key], key=lambda word: word.box.left) for key in sorted(main_rows)]
 
 
-def remove_ornaments(row: Row, region: Region) -> Row:
+def remove_decorations(row: Row, region: Region) -> Row:
     """Remove a bullet before a marker, and the marks printed in the right margin."""
     if BULLET_PATTERN.fullmatch(row[0].text) and starts_with_marker(join_words(row[1:])):
         row = row[1:]
@@ -81,5 +81,5 @@ def remove_ornaments(row: Row, region: Region) -> Row:
 
 def build_lines(region: Region) -> list[Line]:
     rows = merge_stacked_rows(group_rows(region.words))
-    rows = [remove_ornaments(row, region) for row in rows]
+    rows = [remove_decorations(row, region) for row in rows]
     return [Line(region, row) for row in rows if row]

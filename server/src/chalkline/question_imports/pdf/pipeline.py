@@ -75,7 +75,7 @@ def find_questions(pages: Sequence[Region]) -> list[PlannedQuestion]:
         apply_key(questions, table_entries)
         apply_key(questions, chapters.read_solutions(solution_lines))
         plausibility.flag_unusual_option_counts(questions)
-        plausibility.flag_doubtful_numeric_answers(questions)
+        plausibility.flag_uncertain_numeric_answers(questions)
         results += planned
     return results
 

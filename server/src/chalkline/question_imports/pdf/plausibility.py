@@ -23,7 +23,7 @@ def flag_unusual_option_counts(questions: Sequence[ParsedQuestion]) -> None:
             question.warnings.append(DraftWarning.OPTIONS_UNCERTAIN)
 
 
-def flag_doubtful_numeric_answers(questions: Sequence[ParsedQuestion]) -> None:
+def flag_uncertain_numeric_answers(questions: Sequence[ParsedQuestion]) -> None:
     """If a stem asks for no number, its answer may name an option that is printed elsewhere."""
     for question in questions:
         if (

@@ -25,6 +25,15 @@ MULTIPLE_TYPE_PATTERN = re.compile(
 )
 # A comma before three digits may separate thousands, so it does not match.
 DECIMAL_COMMA_PATTERN = re.compile(r"(?<=[0-9]),(?=[0-9]{1,2}$)")
+TOTAL_ROW_PATTERN = re.compile(
+    r"(grand )?totals?(marks|questions|points|score|[\s0-9:=.,])*", re.IGNORECASE
+)
+
+
+def remove_total_row(rows: list[TableRow]) -> list[TableRow]:
+    """Remove a last row that holds only a label, such as "Total marks", and numbers."""
+    is_total = TOTAL_ROW_PATTERN.fullmatch(" ".join(rows[-1].cells).strip())
+    return rows[:-1] if is_total else rows
 
 
 def read_stem_and_options(row: TableRow, layout: ColumnLayout) -> tuple[str, list[str]]:
@@ -94,7 +103,7 @@ def parse_spreadsheet(stream: IO[bytes]) -> ParsedFile:
     tables = read_tables(stream)
     question_tables = []
     for table in tables:
-        layout, rows = find_layout(table.rows)
+        layout, rows = find_layout(remove_total_row(table.rows))
         if layout:
             question_tables.append((Table(table.name if len(tables) > 1 else "", [*rows]), layout))
 

@@ -5,7 +5,7 @@ from sqlalchemy import func, select
 from chalkline.institutes.models import Institute
 from chalkline.institutes.service import get_local_date
 from chalkline.invoices.models import Invoice, InvoiceStatus, Payment
-from chalkline.invoices.queries import build_overdue_condition
+from chalkline.invoices.queries import IS_VOID, build_overdue_condition
 from chalkline.members.models import Member
 from chalkline.reports.definition import (
     Column,
@@ -20,8 +20,7 @@ from chalkline.reports.schemas import ReportValueType
 
 
 def define_report(institute: Institute) -> Report:
-    today = get_local_date(institute)
-    is_overdue = build_overdue_condition(today)
+    is_overdue = build_overdue_condition(get_local_date(institute))
     status_filter = FixedFilter(
         "status",
         "Status",
@@ -50,10 +49,7 @@ def define_report(institute: Institute) -> Report:
         # PostgreSQL drops an outer join from the queries that use none of its columns.
         rows=select()
         .outerjoin_from(Invoice, Member)
-        .where(
-            Invoice.institute_id == institute.id,
-            (Invoice.status != InvoiceStatus.CANCELLED) | (Invoice.paid_amount > 0),
-        ),
+        .where(Invoice.institute_id == institute.id, ~IS_VOID),
         row_id=Invoice.id,
         columns=[
             shared.NAME_COLUMN,
@@ -71,7 +67,7 @@ def define_report(institute: Institute) -> Report:
         filters=[
             shared.define_batch_filter(institute, Invoice.member_id),
             status_filter,
-            shared.define_period_filter("Due date", Invoice.due_date, today),
+            shared.define_period_filter("Due date", Invoice.due_date, institute),
         ],
         chart=define_totals_chart("Fee collection", ReportValueType.MONEY, totals),
     )

@@ -3,16 +3,14 @@
 from decimal import Decimal
 
 from sqlalchemy import func, select
-from sqlalchemy.orm import aliased
 
+from chalkline.analysis.ranks import CORRELATED_RANK, WINDOW_RANK
 from chalkline.attempts.models import Attempt
-from chalkline.exams.models import MAX_SCORE_SUM, Exam, ExamKind, ExamQuestion
+from chalkline.exams.models import Exam, ExamKind
 from chalkline.institutes.models import Batch, Institute
-from chalkline.institutes.service import get_local_date
 from chalkline.members.models import Member
 from chalkline.reports.definition import (
     Column,
-    Expression,
     FixedFilter,
     Lookup,
     RecordFilter,
@@ -33,48 +31,33 @@ KIND_FILTER = FixedFilter(
     },
 )
 
+# An exam whose questions were all dropped has no percentage.
+MAX_SCORE = func.nullif(Exam.max_score, 0, type_=Exam.max_score.type)
 
-def select_ranked_attempts(institute: Institute) -> tuple[Statement, Expression]:
-    """Return the institute's graded first attempts, and the maximum score of each one's exam."""
-    max_scores = (
-        select(ExamQuestion.exam_id, func.nullif(MAX_SCORE_SUM, 0).label("total"))
-        .join(Exam)
-        .where(Exam.institute_id == institute.id)
-        .group_by(ExamQuestion.exam_id)
-        .cte()
-        # Otherwise a correlated subquery would compute the totals again for each row.
-        .prefix_with("MATERIALIZED")
-    )
-    attempts = (
+
+def select_ranked_attempts(institute: Institute) -> Statement:
+    # PostgreSQL drops an outer join from the queries that use none of its columns.
+    return (
         select()
-        .join_from(Attempt, max_scores, max_scores.c.exam_id == Attempt.exam_id)
-        .where(Attempt.number == 1, Attempt.score.is_not(None))
+        .outerjoin_from(Attempt, Exam)
+        .where(
+            Attempt.institute_id == institute.id, Attempt.number == 1, Attempt.score.is_not(None)
+        )
     )
-    return attempts, max_scores.c.total
 
 
 def define_rank(attempts: Statement) -> Lookup:
-    peer = aliased(Attempt)
-    rank = select(func.count() + 1).where(
-        peer.exam_id == Attempt.exam_id,
-        peer.batch_id == Attempt.batch_id,
-        peer.number == 1,
-        peer.score > Attempt.score,
-    )
-    ranks = func.rank().over(
-        partition_by=(Attempt.exam_id, Attempt.batch_id), order_by=Attempt.score.desc()
-    )
     return Lookup(
-        correlated=rank.scalar_subquery(),
-        bulk=attempts.with_only_columns(Attempt.id.label("key"), ranks.label("value")),
+        correlated=CORRELATED_RANK,
+        bulk=attempts.with_only_columns(Attempt.id.label("key"), WINDOW_RANK.label("value")),
         row_key=Attempt.id,
     )
 
 
-def define_score_filter(max_score: Expression) -> FixedFilter:
+def define_score_filter() -> FixedFilter:
     # Comparing marks avoids a division for each row, which is slow for NUMERIC and rounds.
     is_below = {
-        percent: Attempt.score < max_score * (Decimal(percent) / 100)
+        percent: Attempt.score < MAX_SCORE * (Decimal(percent) / 100)
         for percent in (20, 40, 60, 80)
     }
     return FixedFilter(
@@ -91,10 +74,10 @@ def define_score_filter(max_score: Expression) -> FixedFilter:
 
 
 def define_report(institute: Institute) -> Report:
-    attempts, max_score = select_ranked_attempts(institute)
-    percent = func.round(Attempt.score * 100 / max_score, 1)
+    attempts = select_ranked_attempts(institute)
+    percent = func.round(Attempt.score * 100 / MAX_SCORE, 1)
     taken_on = convert_to_local_date(Attempt.started_at, institute)
-    score_filter = define_score_filter(max_score)
+    score_filter = define_score_filter()
     exams = (
         select(Exam.id, Exam.title)
         .filter_by(institute_id=institute.id, has_attempts=True)
@@ -109,10 +92,9 @@ def define_report(institute: Institute) -> Report:
         title="Results",
         row_noun="result",
         empty_message="Results appear here once students submit a test.",
-        # PostgreSQL drops an outer join from the queries that use none of its columns.
-        rows=attempts.outerjoin(Member, Member.id == Attempt.member_id)
-        .outerjoin(Exam, Exam.id == Attempt.exam_id)
-        .outerjoin(Batch, Batch.id == Attempt.batch_id),
+        rows=attempts.outerjoin(Member, Member.id == Attempt.member_id).outerjoin(
+            Batch, Batch.id == Attempt.batch_id
+        ),
         row_id=Attempt.id,
         columns=[
             shared.NAME_COLUMN,
@@ -120,7 +102,7 @@ def define_report(institute: Institute) -> Report:
             Column("batch", "Batch", Batch.name),
             Column("takenOn", "Date", taken_on, ReportValueType.DATE),
             Column("score", "Marks", func.round(Attempt.score, 2), ReportValueType.NUMBER),
-            Column("maxScore", "Out of", max_score, ReportValueType.NUMBER, is_default=False),
+            Column("maxScore", "Out of", MAX_SCORE, ReportValueType.NUMBER, is_default=False),
             Column("percent", "Score", percent, ReportValueType.PERCENT),
             Column("rank", "Rank in batch", define_rank(attempts), ReportValueType.NUMBER),
             *shared.CONTACT_COLUMNS,
@@ -130,7 +112,7 @@ def define_report(institute: Institute) -> Report:
             RecordFilter("batch", "Batch", batches, lambda batch_id: Attempt.batch_id == batch_id),
             score_filter,
             KIND_FILTER,
-            shared.define_period_filter("Date", taken_on, get_local_date(institute)),
+            shared.define_period_filter("Date", Attempt.started_at, institute),
         ],
         chart=define_totals_chart("Results by score", ReportValueType.NUMBER, counts_by_band),
     )

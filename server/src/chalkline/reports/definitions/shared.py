@@ -1,12 +1,14 @@
 """Columns and filters that several reports have."""
 
 from datetime import date, timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, Text, func, literal, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy import ColumnElement, DateTime, Select, Text, func, select
+from sqlalchemy.orm import InstrumentedAttribute
 
 from chalkline.institutes.models import Batch, Institute
+from chalkline.institutes.service import get_day_start, get_local_date
 from chalkline.members.models import BatchMember, Member
 from chalkline.reports.definition import (
     Column,
@@ -30,24 +32,40 @@ def select_batch_names(institute: Institute) -> Select[UUID, str]:
 def define_batch_column(
     institute: Institute, member_id: Expression, *, is_default: bool = True
 ) -> Column:
-    names = func.string_agg(Batch.name, aggregate_order_by(literal(", "), Batch.name), type_=Text)
-    statement = (
-        select(names).join_from(BatchMember, Batch).where(Batch.institute_id == institute.id)
+    # An ORDER BY inside string_agg would start a separate sort for each student.
+    links = (
+        select(BatchMember.member_id, Batch.name)
+        .join(Batch)
+        .where(Batch.institute_id == institute.id)
+        .order_by(BatchMember.member_id, Batch.name)
+        .subquery()
     )
-    lookup = define_aggregate(statement, BatchMember.member_id, member_id)
+    names = select(func.string_agg(links.c.name, ", ", type_=Text))
+    lookup = define_aggregate(names, links.c.member_id, member_id)
     return Column("batch", "Batch", lookup, is_default=is_default)
 
 
-def define_period_filter(label: str, day: Expression, today: date) -> FixedFilter:
+def define_period_filter(
+    label: str, column: InstrumentedAttribute[Any], institute: Institute
+) -> FixedFilter:
+    """Filter a date or a timestamp `column` by the institute's calendar."""
+
+    def is_before(day: date) -> ColumnElement[bool]:
+        # Converting the bound, not the column, lets PostgreSQL use the column's statistics.
+        is_timestamp = isinstance(column.type, DateTime)
+        return column < (get_day_start(institute, day) if is_timestamp else day)
+
+    today = get_local_date(institute)
     this_month = today.replace(day=1)
     last_month = (this_month - timedelta(days=1)).replace(day=1)
     next_month = (this_month + timedelta(days=31)).replace(day=1)
     this_year = today.replace(month=1, day=1)
+    next_year = this_year.replace(year=today.year + 1)
     choices = {
-        "this_month": ("This month", (day >= this_month) & (day < next_month)),
-        "last_month": ("Last month", (day >= last_month) & (day < this_month)),
-        "this_year": ("This year", day.between(this_year, today.replace(month=12, day=31))),
-        "earlier": ("Before this year", day < this_year),
+        "this_month": ("This month", ~is_before(this_month) & is_before(next_month)),
+        "last_month": ("Last month", ~is_before(last_month) & is_before(this_month)),
+        "this_year": ("This year", ~is_before(this_year) & is_before(next_year)),
+        "earlier": ("Before this year", is_before(this_year)),
     }
     return FixedFilter("period", label, choices)
 

@@ -1,6 +1,6 @@
 """One row for each student."""
 
-from sqlalchemy import func, select
+from sqlalchemy import BigInteger, Double, cast, func, select
 
 from chalkline.attempts.models import Attempt
 from chalkline.core.access import Role
@@ -14,14 +14,16 @@ from chalkline.reports.definition import (
     Bars,
     Chart,
     Column,
+    Expression,
     FixedFilter,
+    Lookup,
     Report,
     Statement,
     convert_to_local_date,
     define_aggregate,
 )
 from chalkline.reports.definitions import shared
-from chalkline.reports.definitions.results import select_ranked_attempts
+from chalkline.reports.definitions.results import MAX_SCORE, select_ranked_attempts
 from chalkline.reports.schemas import ReportValueType
 
 STATUS_FILTER = FixedFilter(
@@ -61,20 +63,32 @@ def define_fees_filter(institute: Institute) -> FixedFilter:
     return FixedFilter("fees", "Fees", choices)
 
 
+def define_result_aggregate(
+    institute: Institute, aggregate: Expression, default: int | None = None
+) -> Lookup:
+    statement = select_ranked_attempts(institute).with_only_columns(aggregate)
+    return define_aggregate(statement, Attempt.member_id, Member.id, default)
+
+
+def define_mean_column(institute: Institute) -> Column:
+    mean_percent = func.round(func.avg(Attempt.score * 100 / MAX_SCORE), 1)
+    # Averaging floats is much faster than NUMERIC. Whole numbers have the same sum in any order.
+    billionths = func.round(cast(Attempt.score, Double) * 1e9 / cast(MAX_SCORE, Double))
+    return Column(
+        "meanPercent",
+        "Average score",
+        define_result_aggregate(institute, mean_percent),
+        ReportValueType.PERCENT,
+        sort_value=define_result_aggregate(institute, cast(func.avg(billionths), BigInteger)),
+    )
+
+
 def define_report(institute: Institute) -> Report:
     balances = select(func.sum(Invoice.balance)).where(
         Invoice.institute_id == institute.id, ~Invoice.is_closed
     )
     balance = define_aggregate(balances, Invoice.member_id, Member.id, default=0)
-    attempts, max_score = select_ranked_attempts(institute)
-    exam_count = define_aggregate(
-        attempts.with_only_columns(func.count()), Attempt.member_id, Member.id, default=0
-    )
-    mean_percent = define_aggregate(
-        attempts.with_only_columns(func.round(func.avg(Attempt.score * 100 / max_score), 1)),
-        Attempt.member_id,
-        Member.id,
-    )
+    exam_count = define_result_aggregate(institute, func.count(), default=0)
     enrolled_on = convert_to_local_date(Member.created_at, institute)
     return Report(
         institute_id=institute.id,
@@ -88,7 +102,7 @@ def define_report(institute: Institute) -> Report:
         columns=[
             shared.NAME_COLUMN,
             shared.define_batch_column(institute, Member.id),
-            Column("meanPercent", "Average score", mean_percent, ReportValueType.PERCENT),
+            define_mean_column(institute),
             Column("balance", "Fee balance", balance, ReportValueType.MONEY),
             Column(
                 "examCount", "Tests taken", exam_count, ReportValueType.NUMBER, is_default=False
