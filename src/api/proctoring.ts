@@ -11,6 +11,7 @@ import { fetchAllPages } from './usePagedQuery';
 type MonitorRow = Schemas['MonitorRow'];
 
 const MONITOR_KEY = ['monitor'];
+const PAGE_SIZE = 1000;
 const SUBSCRIPTION_RENEWAL_MS = 30_000;
 // Events are lost while the socket or Redis is down, so the rows are also polled.
 const CONNECTED_POLL_INTERVAL_MS = 60_000;
@@ -49,8 +50,8 @@ export function useMonitorRows(examId: string) {
     // An update that arrives between two pages is newer than the pages before it.
     const updates: Schemas['MonitorUpdate'][] = [];
     const unsubscribe = socket.subscribe('monitor:update', update => updates.push(update));
-    const rows = await fetchAllPages(query =>
-      api.get('/exams/{id}/monitor', { path: { id: examId }, query }),
+    const rows = await fetchAllPages(({ cursor }) =>
+      api.get('/exams/{id}/monitor', { path: { id: examId }, query: { cursor, limit: PAGE_SIZE } }),
     ).finally(unsubscribe);
     return updates.filter(update => update.examId === examId).reduce(applyUpdate, rows);
   }

@@ -2,12 +2,13 @@ from flask import Response, send_file
 
 from chalkline.attempts.schemas import AttemptState
 from chalkline.core.access import STAFF, STUDENTS, get_actor
-from chalkline.core.pagination import Page, PageQuery
+from chalkline.core.pagination import Page
 from chalkline.core.routing import Router
 from chalkline.core.schemas import IdPath
 from chalkline.proctoring import monitor, readmission, review, service
 from chalkline.proctoring.schemas import (
     IdentityReviewRequest,
+    MonitorQuery,
     MonitorRow,
     MonitorSummary,
     ProctorEventInput,
@@ -47,7 +48,7 @@ def review_identity(path: IdPath, body: IdentityReviewRequest) -> ProctorReport:
 
 
 @router.get("/exams/<uuid:id>/monitor", roles=STAFF)
-def list_monitor_rows(path: IdPath, query: PageQuery) -> Page[MonitorRow]:
+def list_monitor_rows(path: IdPath, query: MonitorQuery) -> Page[MonitorRow]:
     return monitor.list_rows(get_actor(), path.id, query)
 
 

@@ -6,6 +6,7 @@ from pydantic import BaseModel, Field
 
 from chalkline.attempts.models import AttemptStatus
 from chalkline.attempts.schemas import SequenceNumber
+from chalkline.core.pagination import PageQuery
 from chalkline.core.schemas import Marks, RequestModel, ResponseModel, Timestamp
 from chalkline.exams.schemas import ExamSummary
 from chalkline.images.schemas import ImageUrl
@@ -30,6 +31,11 @@ class ReadmitRequest(RequestModel):
 
 class IdentityReviewRequest(RequestModel):
     verdict: IdentityVerdict
+
+
+class MonitorQuery(PageQuery):
+    # The app needs every row before it shows any, so it takes larger pages than other lists.
+    limit: int = Field(default=50, ge=1, le=1000)
 
 
 class MonitorJoinEvent(RequestModel):

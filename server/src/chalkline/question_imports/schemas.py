@@ -66,12 +66,11 @@ class QuestionDraft(QuestionContentResponse):
     question_id: UUID | None = None
 
 
-# A QuestionDraft in its stored JSON form, which a response carries without validating it again.
-DraftDocument = Annotated[
-    dict[str, Any],
-    GetPydanticSchema(
-        get_pydantic_json_schema=lambda _, handler: handler(TypeAdapter(QuestionDraft).core_schema)
-    ),
+DRAFT_LIST_SCHEMA = TypeAdapter(list[QuestionDraft]).core_schema
+# Drafts in their stored JSON form, which a response carries without validating them again.
+DraftDocuments = Annotated[
+    list[dict[str, Any]],
+    GetPydanticSchema(get_pydantic_json_schema=lambda _, handler: handler(DRAFT_LIST_SCHEMA)),
 ]
 
 
@@ -89,7 +88,7 @@ class QuestionImportSummary(ResponseModel):
 
 
 class QuestionImportResponse(QuestionImportSummary):
-    drafts: list[DraftDocument]
+    drafts: DraftDocuments
     missing_numbers: list[int] = Field(description="Gaps in the numbering of the drafts.")
     question_ids: list[UUID] = Field(description="The added questions still in the bank, in order.")
 

@@ -1,6 +1,5 @@
 """Creates, reads and deletes imports. review.py changes their drafts."""
 
-from collections.abc import Sequence
 from itertools import pairwise
 from urllib.parse import unquote
 from uuid import UUID, uuid4
@@ -19,7 +18,7 @@ from chalkline.question_imports import storage
 from chalkline.question_imports.jobs import fail_overdue_imports, is_import_overdue
 from chalkline.question_imports.models import QuestionImport
 from chalkline.question_imports.schemas import (
-    DraftDocument,
+    DraftDocuments,
     QuestionImportResponse,
     QuestionImportSummary,
     QuestionImportUpload,
@@ -85,7 +84,7 @@ def list_imports(actor: Actor, query: PageQuery) -> Page[QuestionImportSummary]:
     )
 
 
-def list_missing_numbers(drafts: Sequence[DraftDocument]) -> list[int]:
+def list_missing_numbers(drafts: DraftDocuments) -> list[int]:
     return [
         number
         for previous, current in pairwise([0, *(draft["number"] for draft in drafts)])
@@ -94,7 +93,7 @@ def list_missing_numbers(drafts: Sequence[DraftDocument]) -> list[int]:
     ]
 
 
-def list_added_question_ids(drafts: Sequence[DraftDocument]) -> list[UUID]:
+def list_added_question_ids(drafts: DraftDocuments) -> list[UUID]:
     ids = [UUID(draft["questionId"]) for draft in drafts if draft["questionId"]]
     existing_ids = set(db.session.scalars(select(Question.id).where(Question.id.in_(ids))))
     return [question_id for question_id in ids if question_id in existing_ids]

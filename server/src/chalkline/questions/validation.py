@@ -1,5 +1,6 @@
 """The rules that make a question answerable."""
 
+from collections.abc import Sequence
 from typing import Any
 
 from chalkline.core.errors import InvalidInputError
@@ -23,14 +24,15 @@ def validate_numeric_key(question: QuestionFields) -> None:
 
 
 def validate_options(question: QuestionFields) -> None:
-    option_ids = {option.id for option in question.options}
-    if len(option_ids) != len(question.options):
+    options: Sequence[OptionInput | Option] = question.options
+    option_ids = {option.id for option in options}
+    if len(option_ids) != len(options):
         raise InvalidInputError("duplicate_option", "Option ids must be unique", field="options")
     if len(option_ids) < 2:
         raise InvalidInputError(
             "too_few_options", f"options needs 2 items: count={len(option_ids)}", field="options"
         )
-    for index, option in enumerate(question.options):
+    for index, option in enumerate(options):
         if not (option.text or option.image_url or question.image_url):
             raise InvalidInputError(
                 "empty_option",
