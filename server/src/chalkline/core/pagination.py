@@ -12,6 +12,9 @@ from chalkline.core.database import db
 from chalkline.core.errors import InvalidInputError
 from chalkline.core.schemas import RequestModel, ResponseModel
 
+# With fewer matches, sorting them is faster than scanning an ordered index for a page of them.
+MIN_INDEX_SCAN_ROW_COUNT = 2000
+
 ItemT = TypeVar("ItemT")
 NewItemT = TypeVar("NewItemT")
 SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])

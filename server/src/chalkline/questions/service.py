@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, Select, func, select, text
 from chalkline.core.access import Actor
 from chalkline.core.database import apply_changes, db, load_record
 from chalkline.core.errors import InvalidInputError
-from chalkline.core.pagination import Page, count_rows, fetch_page
+from chalkline.core.pagination import MIN_INDEX_SCAN_ROW_COUNT, Page, count_rows, fetch_page
 from chalkline.images.service import authorize_image_urls
 from chalkline.institutes.models import Subject
 from chalkline.questions.fingerprint import calculate_fingerprint
@@ -47,21 +47,25 @@ def build_conditions(actor: Actor, filters: QuestionFilter) -> list[ColumnElemen
     return conditions
 
 
+def count_questions(actor: Actor, filters: QuestionFilter) -> int:
+    if filters.search:
+        # The planner underestimates LIKE on long texts, and would scan a large bank on one core.
+        db.session.execute(text("SET LOCAL parallel_setup_cost = 300"))
+    return count_rows(select(QuestionSearchEntry).where(*build_conditions(actor, filters)))
+
+
 def select_questions(actor: Actor, filters: QuestionFilter) -> Select[Question]:
-    return (
-        select(Question)
-        .join(QuestionSearchEntry)
-        .where(Question.institute_id == actor.institute_id, *build_conditions(actor, filters))
-    )
+    return select(Question).join(QuestionSearchEntry).where(*build_conditions(actor, filters))
 
 
 def list_questions(actor: Actor, query: QuestionQuery) -> Page[QuestionResponse]:
-    if query.search:
-        # The planner underestimates LIKE on long texts, and would scan a large bank on one core.
-        db.session.execute(text("SET LOCAL parallel_setup_cost = 300"))
-    total_count = count_rows(select(QuestionSearchEntry).where(*build_conditions(actor, query)))
+    statement = select_questions(actor, query)
+    total_count = count_questions(actor, query)
+    if total_count >= MIN_INDEX_SCAN_ROW_COUNT:
+        # This condition lets PostgreSQL read the page in the order of ix_questions_recency.
+        statement = statement.where(Question.institute_id == actor.institute_id)
     return fetch_page(
-        select_questions(actor, query),
+        statement,
         query,
         order_by=[Question.created_at, Question.id],
         descending=True,
@@ -71,17 +75,17 @@ def list_questions(actor: Actor, query: QuestionQuery) -> Page[QuestionResponse]
 
 
 def list_question_ids(actor: Actor, filters: QuestionFilter) -> QuestionIds:
-    ids = db.session.scalars(
+    if (match_count := count_questions(actor, filters)) > MAX_SELECTION_SIZE:
+        raise InvalidInputError(
+            "too_many_questions",
+            f"Too many questions match: match_count={match_count}, max_count={MAX_SELECTION_SIZE}",
+        )
+    statement = (
         select_questions(actor, filters)
         .with_only_columns(Question.id)
         .order_by(Question.created_at, Question.id)
-        .limit(MAX_SELECTION_SIZE + 1)
-    ).all()
-    if len(ids) > MAX_SELECTION_SIZE:
-        raise InvalidInputError(
-            "too_many_questions", f"The filters match more than {MAX_SELECTION_SIZE} questions"
-        )
-    return QuestionIds(ids=ids)
+    )
+    return QuestionIds(ids=db.session.scalars(statement).all())
 
 
 def list_topics(actor: Actor, query: TopicQuery) -> Page[TopicResponse]:

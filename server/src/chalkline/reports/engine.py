@@ -9,7 +9,7 @@ from sqlalchemy import Date, Numeric, Text, func
 
 from chalkline.core.database import db
 from chalkline.core.errors import InvalidInputError
-from chalkline.core.pagination import Page, count_rows, fetch_page
+from chalkline.core.pagination import MIN_INDEX_SCAN_ROW_COUNT, Page, count_rows, fetch_page
 from chalkline.members.models import LOWERCASE_NAME, Member
 from chalkline.reports.definition import Column, Expression, Lookup, Report, Statement
 from chalkline.reports.schemas import (
@@ -25,8 +25,6 @@ from chalkline.reports.schemas import (
 EXPORT_CHUNK_ROW_COUNT = 2000
 # Keyset pagination cannot compare NULL, so a missing number sorts as this one.
 LOWEST_NUMBER = -(10**18)
-# With fewer matches, sorting them is faster than searching ix_members_name for a page of them.
-MIN_INDEX_SCAN_ROW_COUNT = 2000
 
 
 def find_column(report: Report, key: str, field: str) -> Column:
