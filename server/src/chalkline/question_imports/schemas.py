@@ -1,8 +1,8 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field, GetPydanticSchema, StringConstraints, TypeAdapter
 
 from chalkline.core.schemas import (
     OMITTED,
@@ -66,6 +66,14 @@ class QuestionDraft(QuestionContentResponse):
     question_id: UUID | None = None
 
 
+DRAFT_LIST_SCHEMA = TypeAdapter(list[QuestionDraft]).core_schema
+# Drafts in their stored JSON form, which a response carries without validating them again.
+DraftDocuments = Annotated[
+    list[dict[str, Any]],
+    GetPydanticSchema(get_pydantic_json_schema=lambda _, handler: handler(DRAFT_LIST_SCHEMA)),
+]
+
+
 class QuestionImportSummary(ResponseModel):
     id: UUID
     file_name: str
@@ -80,7 +88,7 @@ class QuestionImportSummary(ResponseModel):
 
 
 class QuestionImportResponse(QuestionImportSummary):
-    drafts: list[QuestionDraft]
+    drafts: DraftDocuments
     missing_numbers: list[int] = Field(description="Gaps in the numbering of the drafts.")
     question_ids: list[UUID] = Field(description="The added questions still in the bank, in order.")
 
