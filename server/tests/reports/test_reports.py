@@ -71,6 +71,12 @@ def test_batch_cell_lists_names_in_order(institute, manager):
     assert export_rows(manager, "students", columns="batch")[1][1] == "X, Y, Z"
 
 
+def test_students_sort_by_their_first_batch(institute, manager):
+    for names in ("c", "ZB", "", "a"):
+        institute.create_student(batchIds=[institute.create_batch(name) for name in names])
+    assert list_cells(manager, "students", "batch", sort="batch") == [None, "a", "B, Z", "c"]
+
+
 def test_dropped_question_lowers_the_maximum_score(institute, manager, student):
     questions = [create_question(institute) for _ in range(2)]
     exam = publish_exam(institute, questions)

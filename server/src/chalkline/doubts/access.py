@@ -40,7 +40,9 @@ def select_releasing_attempts(actor: Actor, question_id: UUID) -> Select[Attempt
 
 
 def build_doubt_condition(actor: Actor) -> ColumnElement[bool]:
-    if actor.role is not Role.STUDENT:
+    if actor.role is Role.MANAGEMENT:
+        return Doubt.institute_id == actor.institute_id
+    if actor.role is Role.TEACHER:
         return Doubt.batch_id.in_(select_visible_batch_ids(actor))
     # A readmit can reopen a practice attempt, which hides its solutions again.
     is_reopened = (

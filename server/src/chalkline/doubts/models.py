@@ -86,6 +86,12 @@ class Doubt(DoubtTarget, InstituteRecord):
         ),
         Index("ix_doubts_target", "target_id", "created_at"),
         Index("ix_doubts_batch", "batch_id", "answer_id"),
+        Index(
+            "ix_doubts_groups",
+            "institute_id",
+            "target_id",
+            postgresql_include=["answer_id", "created_at", "disputes_key"],
+        ),
     )
 
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), index=True)

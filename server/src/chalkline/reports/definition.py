@@ -51,7 +51,7 @@ class Column:
     value: Expression | Lookup
     type: ReportValueType = ReportValueType.TEXT
     is_default: bool = True
-    # A value that sorts in the same order as `value` and is cheaper to compute for every row.
+    # A number to sort by instead of `value`, if it is cheaper to compute for every row.
     sort_value: Lookup | None = None
 
 

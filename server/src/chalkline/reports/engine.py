@@ -88,7 +88,7 @@ def join_sort_key(rows: Statement, column: Column) -> tuple[Statement, Expressio
     rows, value = join_value(rows, column.sort_value or column.value)
     if column.type is ReportValueType.DATE:
         return rows, func.coalesce(value, date.min, type_=Date)
-    if column.type is not ReportValueType.TEXT:
+    if column.sort_value or column.type is not ReportValueType.TEXT:
         return rows, func.coalesce(value, LOWEST_NUMBER, type_=Numeric)
     if value is Member.name:
         return rows, LOWERCASE_NAME

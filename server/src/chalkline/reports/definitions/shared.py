@@ -14,6 +14,7 @@ from chalkline.reports.definition import (
     Column,
     Expression,
     FixedFilter,
+    Lookup,
     RecordFilter,
     define_aggregate,
 )
@@ -29,6 +30,14 @@ def select_batch_names(institute: Institute) -> Select[UUID, str]:
     return select(Batch.id, Batch.name).filter_by(institute_id=institute.id).order_by(Batch.name)
 
 
+def define_first_batch_index(institute: Institute, member_id: Expression) -> Lookup:
+    """Look up the alphabetical index of a student's first batch."""
+    index = func.row_number().over(order_by=[func.lower(Batch.name), Batch.id]).label("name_index")
+    batches = select(Batch.id, index).filter_by(institute_id=institute.id).subquery()
+    statement = select(func.min(batches.c.name_index)).join_from(BatchMember, batches)
+    return define_aggregate(statement, BatchMember.member_id, member_id)
+
+
 def define_batch_column(
     institute: Institute, member_id: Expression, *, is_default: bool = True
 ) -> Column:
@@ -37,12 +46,13 @@ def define_batch_column(
         select(BatchMember.member_id, Batch.name)
         .join(Batch)
         .where(Batch.institute_id == institute.id)
-        .order_by(BatchMember.member_id, Batch.name)
+        .order_by(BatchMember.member_id, func.lower(Batch.name))
         .subquery()
     )
     names = select(func.string_agg(links.c.name, ", ", type_=Text))
     lookup = define_aggregate(names, links.c.member_id, member_id)
-    return Column("batch", "Batch", lookup, is_default=is_default)
+    sort_value = define_first_batch_index(institute, member_id)
+    return Column("batch", "Batch", lookup, is_default=is_default, sort_value=sort_value)
 
 
 def define_period_filter(
