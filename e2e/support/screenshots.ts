@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Schemas } from '../../src/api/types';
 import { typography } from '../../src/theme/typography';
+import { expectAccessibleControls } from './accessibility';
 import type { Account } from './api';
 import { expectText } from './controls';
 import { signInDemoAccount } from './demoAccounts';
@@ -44,6 +45,7 @@ export async function captureScreen(page: Page, name: string) {
 
   await page.setViewportSize(PHONE_OPTIONS.viewport);
   await writeScreenshot(page, '390x844', name);
+  await expectAccessibleControls(page, name);
 }
 
 export async function waitUntilLoaded(page: Page) {
