@@ -7,7 +7,7 @@ import {
   selectTab,
 } from '../support/controls';
 import { signInDemoAccount } from '../support/demoAccounts';
-import { publishExam, startExam } from '../support/exams';
+import { publishExam, startExam, submitExam } from '../support/exams';
 import { test } from '../support/fixtures';
 import {
   captureLoadFailure,
@@ -96,4 +96,18 @@ test('player', async ({ institute, openPhone }) => {
   await page.context().setOffline(false);
   await expectText(page, 'Your score');
   await captureScreen(page, 'result-before-release');
+});
+
+test('player-submitting', async ({ institute, openPhone }) => {
+  await publishExam(institute, [{}]);
+  const page = await openPhone(await institute.createStudent());
+  await startExam(page);
+  // The request stays pending, because this handler never answers it.
+  await page.route('**/submit', () => {});
+  await submitExam(page);
+  await expectText(
+    page,
+    'Keep the app open. When many students finish together, this can take half a minute.',
+  );
+  await captureScreen(page, 'player-submitting');
 });
