@@ -8,8 +8,15 @@ from chalkline.core.database import Base, db
 from tests.support.app import run_in_app
 from tests.support.client import read_json
 from tests.support.exams import complete_attempt, create_question, publish_exam
+from tests.support.question_imports import ImportClient
 
 FIRST_RELEASED_REVISION = "0010"
+# Before revision 0014, only a draft's JSON held the id of its bank question.
+COPY_QUESTION_IDS_INTO_DRAFTS = """
+    UPDATE question_drafts AS draft
+    SET data = CAST(data AS jsonb) || jsonb_build_object('questionId', question_ids[draft.id + 1])
+    FROM question_imports WHERE question_imports.id = import_id
+"""
 
 
 def rebuild_database_from(revision):
@@ -39,6 +46,29 @@ def upgraded_attempt(institute, student):
     attempt = complete_attempt(student, exam, ["A"])
     run_in_app(lambda: rebuild_database_from(FIRST_RELEASED_REVISION))
     return attempt
+
+
+@pytest.fixture
+def upgraded_import(institute):
+    """Only the second of its two drafts was added before the upgrade."""
+    client = ImportClient(institute, b"Question,Answer\nOne?,\nTwo?,2")
+    client.accept_drafts()
+
+    def upgrade_from_released_format():
+        db.session.execute(text(COPY_QUESTION_IDS_INTO_DRAFTS))
+        rebuild_database_from(FIRST_RELEASED_REVISION)
+
+    run_in_app(upgrade_from_released_format)
+    return client
+
+
+def test_upgrade_keeps_the_question_of_an_added_draft(upgraded_import):
+    assert [question["text"] for question in upgraded_import.list_added_questions()] == ["Two?"]
+
+
+def test_accept_after_an_upgrade_adds_only_the_remaining_draft(upgraded_import):
+    upgraded_import.paste_key("1-1")
+    assert read_json(upgraded_import.accept_drafts())["addedCount"] == 1
 
 
 def test_upgrade_keeps_the_result(upgraded_attempt):

@@ -2,6 +2,24 @@ import pytest
 
 from chalkline.question_imports.pdf.pipeline import parse_pdf
 from dev.demo.paper_builder import PaperBuilder
+from dev.demo.question_imports import build_demo_paper
+from tests.support.question_imports import ImportClient
+
+SHEET = b"""Question,A,B,C,Answer
+Unit of force?,Newton,Joule,None of these,A
+Which are vectors?,Force,Mass,Velocity,
+Value of g?,,,,
+"""
+
+
+@pytest.fixture
+def sheet(institute):
+    return ImportClient(institute, SHEET)
+
+
+@pytest.fixture
+def paper(institute):
+    return ImportClient(institute, build_demo_paper())
 
 
 @pytest.fixture

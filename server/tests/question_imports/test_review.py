@@ -1,26 +1,9 @@
 import pytest
 
-from chalkline.question_imports import storage
 from dev.demo.paper_builder import PaperBuilder
 from dev.demo.question_imports import build_demo_paper
-from tests.support.client import read_error, read_json, run_concurrently
+from tests.support.client import read_error, read_json
 from tests.support.question_imports import ImportClient
-
-SHEET = b"""Question,A,B,C,Answer
-Unit of force?,Newton,Joule,None of these,A
-Which are vectors?,Force,Mass,Velocity,
-Value of g?,,,,
-"""
-
-
-@pytest.fixture
-def sheet(institute):
-    return ImportClient(institute, SHEET)
-
-
-@pytest.fixture
-def paper(institute):
-    return ImportClient(institute, build_demo_paper())
 
 
 def build_two_subject_paper():
@@ -105,38 +88,9 @@ def test_invalid_edit_is_refused(sheet):
     assert sheet.list_values("text")[0] == "Unit of force?"
 
 
-def test_accept_adds_the_selected_drafts_in_order(sheet):
-    sheet.paste_key("2-AC 3-9.8")
-    sheet.update_drafts(1, isSelected=False)
-    sheet.accept_drafts()
-    assert [item["text"] for item in sheet.list_added_questions()] == [
-        "Unit of force?",
-        "Value of g?",
-    ]
-
-
-def test_accept_adds_the_drafts_of_every_batch(institute, monkeypatch):
-    monkeypatch.setattr(storage, "BATCH_SIZE", 2)
-    client = ImportClient(institute, b"Question,Answer\nOne?,1\nTwo?,2\nThree?,3")
-    client.accept_drafts()
-    assert [item["text"] for item in client.list_added_questions()] == ["One?", "Two?", "Three?"]
-
-
-def test_accepted_question_keeps_its_line_breaks(institute):
-    client = ImportClient(institute, b'Question,Answer\n"Given x = 2.\nFind x.",2')
-    client.accept_drafts()
-    assert [item["text"] for item in client.list_added_questions()] == ["Given x = 2.\nFind x."]
-
-
-def test_accepted_question_has_its_shuffle_flags(sheet):
-    sheet.accept_drafts()
-    [question] = sheet.list_added_questions()
-    assert [option["keepsPosition"] for option in question["options"]] == [False, False, True]
-
-
-def test_concurrent_accepts_add_nothing_twice(sheet, teacher):
-    run_concurrently(sheet.accept_drafts, sheet.accept_drafts)
-    assert read_json(teacher.get("/questions"))["totalCount"] == 1
+def test_preview_keeps_text_that_looks_like_json(institute):
+    client = ImportClient(institute, b'Question,Answer\n"Is ""}],\\ valid?",1')
+    assert client.list_values("text") == ['Is "}],\\ valid?']
 
 
 def test_reworded_spacing_and_option_order_still_count_as_a_duplicate(institute, sheet):
@@ -150,24 +104,6 @@ def test_second_import_of_a_paper_is_all_duplicates(institute, paper):
     paper.accept_drafts()
     warnings = ImportClient(institute, build_demo_paper()).list_values("warnings")
     assert ["duplicate" in item for item in warnings] == [True] * 5
-
-
-def test_printed_draft_is_added_as_its_crop_with_a_fixed_option_order(paper):
-    paper.paste_key("2-A")
-    paper.accept_drafts()
-    question = paper.list_added_questions()[1]
-    crop_url = paper.list_values("printedImageUrl")[1]
-    assert (question["text"], question["imageUrl"], question["keepsOptionOrder"]) == (
-        "",
-        crop_url,
-        True,
-    )
-
-
-def test_printed_question_is_found_by_its_text(paper, teacher):
-    paper.paste_key("2-A")
-    paper.accept_drafts()
-    assert read_json(teacher.get("/questions", search="ball is thrown"))["totalCount"] == 1
 
 
 def test_untrusted_text_is_marked_when_it_replaces_the_crop(paper):

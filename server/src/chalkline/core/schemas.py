@@ -2,7 +2,7 @@
 
 from datetime import UTC, datetime
 from decimal import ROUND_HALF_UP, Decimal
-from functools import cache
+from functools import cache, lru_cache
 from typing import Annotated, Any
 from uuid import UUID
 
@@ -59,6 +59,7 @@ def convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
+@lru_cache
 def round_marks(value: Decimal) -> float:
     # Adding 0.0 turns -0.0 into 0.0.
     return float(value.quantize(Decimal("0.01"), ROUND_HALF_UP)) + 0.0

@@ -118,9 +118,9 @@ def get_question_type(question: ParsedQuestion) -> QuestionType:
     return QuestionType.MULTI if question.allows_multiple else QuestionType.SINGLE
 
 
-def flag_duplicates(institute_id: UUID, drafts: Sequence[QuestionDraft]) -> None:
-    """Flag each draft that repeats a bank question or an earlier draft."""
-    fingerprints = list(map(get_fingerprint, drafts))
+def find_duplicate_indexes(institute_id: UUID, questions: Sequence[ParsedQuestion]) -> set[int]:
+    """Return the index of each question that repeats a bank question or an earlier question."""
+    fingerprints = list(map(get_fingerprint, questions))
     seen = set(
         db.session.scalars(
             select(Question.fingerprint).where(
@@ -129,25 +129,30 @@ def flag_duplicates(institute_id: UUID, drafts: Sequence[QuestionDraft]) -> None
             )
         )
     )
-    for draft, fingerprint in zip(drafts, fingerprints, strict=True):
+    duplicate_indexes = set()
+    for index, fingerprint in enumerate(fingerprints):
         if fingerprint and fingerprint in seen:
-            draft.parser_warnings.append(DraftWarning.DUPLICATE)
+            duplicate_indexes.add(index)
         seen.add(fingerprint)
+    return duplicate_indexes
 
 
 def create_drafts(
     question_import: QuestionImport, questions: Sequence[ParsedQuestion], store_image: ImageStore
-) -> list[QuestionDraft]:
-    drafts = []
-    for index, subject_id in enumerate(match_subjects(question_import, questions)):
-        draft = create_draft(
-            index, questions[index], subject_id or question_import.subject_id, store_image
-        )
-        if subject_id is None:
+) -> Iterator[QuestionDraft]:
+    """The queries run now, and the drafts are built lazily, so a pipeline can consume them."""
+    subject_ids = list(match_subjects(question_import, questions))
+    duplicate_indexes = find_duplicate_indexes(question_import.institute_id, questions)
+
+    def create_checked_draft(index: int) -> QuestionDraft:
+        subject_id = subject_ids[index] or question_import.subject_id
+        draft = create_draft(index, questions[index], subject_id, store_image)
+        if subject_ids[index] is None:
             draft.parser_warnings.append(DraftWarning.UNKNOWN_SUBJECT)
-        drafts.append(draft)
-    flag_duplicates(question_import.institute_id, drafts)
-    for draft in drafts:
+        if index in duplicate_indexes:
+            draft.parser_warnings.append(DraftWarning.DUPLICATE)
         refresh_draft(draft)
         draft.is_selected = not draft.warnings
-    return drafts
+        return draft
+
+    return map(create_checked_draft, range(len(questions)))

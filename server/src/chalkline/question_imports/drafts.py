@@ -7,7 +7,7 @@ from typing import Any
 from pydantic import ValidationError
 
 from chalkline.core.errors import InvalidInputError
-from chalkline.question_imports.parsing.results import Answer, DraftWarning
+from chalkline.question_imports.parsing.results import Answer, DraftWarning, ParsedQuestion
 from chalkline.question_imports.schemas import QuestionDraft
 from chalkline.questions.fingerprint import calculate_fingerprint
 from chalkline.questions.models import QuestionType
@@ -29,8 +29,8 @@ RESOLVED_WARNINGS_BY_FIELD = {
 }
 
 
-def get_fingerprint(draft: QuestionDraft) -> str | None:
-    return calculate_fingerprint(draft.text, (option.text for option in draft.options))
+def get_fingerprint(question: QuestionDraft | ParsedQuestion) -> str | None:
+    return calculate_fingerprint(question.text, (option.text for option in question.options))
 
 
 def convert_to_question(draft: QuestionDraft) -> QuestionCreate:

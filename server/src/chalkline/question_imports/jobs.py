@@ -120,6 +120,7 @@ def complete_import(import_id: UUID, parsed: ParsedFile, image_directory: Path) 
         draft_count=len(parsed.questions),
         scanned_page_numbers=parsed.scanned_page_numbers,
         image_ids=image_ids,
+        question_ids=[None] * len(parsed.questions),
     )
 
 

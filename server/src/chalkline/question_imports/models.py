@@ -34,6 +34,8 @@ class QuestionImport(InstituteRecord):
     scanned_page_numbers: Mapped[list[int]] = mapped_column(ARRAY(Integer), default=list)
     # The crops and figures that no bank question uses. They are deleted with the import.
     image_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
+    # Each draft's bank question, indexed by the draft's id. Null until the draft is added.
+    question_ids: Mapped[list[UUID | None]] = mapped_column(ARRAY(Uuid), server_default="{}")
 
 
 class StoredDraft(Base):
@@ -43,5 +45,5 @@ class StoredDraft(Base):
         ForeignKey("question_imports.id", ondelete="CASCADE"), primary_key=True
     )
     id: Mapped[int] = mapped_column(primary_key=True)
-    # A schemas.QuestionDraft in its JSON form.
+    # A schemas.QuestionDraft in its JSON form. QuestionImport.question_ids holds its questionId.
     data: Mapped[dict[str, Any]] = mapped_column(JSON)

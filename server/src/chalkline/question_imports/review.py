@@ -1,24 +1,19 @@
-"""Edits drafts and adds them to the bank. Each function locks the import, so they run in turn."""
+"""Edits drafts. Each edit locks the import, so edits and acceptance run in turn."""
 
 from collections import Counter
 from collections.abc import Sequence
-from datetime import timedelta
-from uuid import UUID, uuid4
-
-from sqlalchemy import select
+from uuid import UUID
 
 from chalkline.core.access import Actor
-from chalkline.core.clock import get_current_time
 from chalkline.core.database import db, load_record
 from chalkline.core.errors import InvalidInputError
-from chalkline.images.service import authorize_image_urls, parse_image_id
+from chalkline.images.service import authorize_image_urls
 from chalkline.institutes.models import Subject
 from chalkline.question_imports import drafts as draft_rules
 from chalkline.question_imports import storage
 from chalkline.question_imports.parsing.answers import group_indexes, parse_answer, parse_key
 from chalkline.question_imports.parsing.results import DraftWarning
 from chalkline.question_imports.schemas import (
-    AcceptedDrafts,
     AnswerKeyResult,
     ChangedDrafts,
     QuestionDraft,
@@ -28,7 +23,7 @@ from chalkline.question_imports.service import load_import
 
 
 def update_drafts(actor: Actor, import_id: UUID, body: QuestionDraftUpdate) -> ChangedDrafts:
-    load_import(actor, import_id, for_update=True)
+    question_import = load_import(actor, import_id, for_update=True)
     changes = body.get_changes(exclude=("draft_ids",))
     if "subject_id" in changes:
         load_record(Subject, actor, body.subject_id)
@@ -36,7 +31,9 @@ def update_drafts(actor: Actor, import_id: UUID, body: QuestionDraftUpdate) -> C
     authorize_image_urls(actor, image_urls, field="imageUrl")
 
     drafts = [
-        item for item in storage.load_drafts(import_id, body.draft_ids) if not item.question_id
+        item
+        for item in storage.load_drafts(question_import, body.draft_ids)
+        if not item.question_id
     ]
     for draft in drafts:
         draft_rules.change_draft(draft, changes)
@@ -63,12 +60,13 @@ def group_drafts_by_number(
 
 
 def apply_answer_key(actor: Actor, import_id: UUID, text: str) -> AnswerKeyResult:
-    load_import(actor, import_id, for_update=True)
+    question_import = load_import(actor, import_id, for_update=True)
     entries, unused_entries = parse_key(" ".join(text.split()))
     if not entries:
         raise InvalidInputError("invalid_answer_key", "text has no entry such as 1-B", field="text")
     entry_counts = Counter(entry.number for entry in entries)
-    drafts_by_number = group_drafts_by_number(storage.load_drafts(import_id), max(entry_counts))
+    all_drafts = list(storage.load_drafts(question_import))
+    drafts_by_number = group_drafts_by_number(all_drafts, max(entry_counts))
     # A key for one of several sections does not say which, so it goes to the first unanswered one.
     ambiguous_numbers = {
         number for number, drafts in drafts_by_number.items() if len(drafts) != entry_counts[number]
@@ -93,49 +91,3 @@ def apply_answer_key(actor: Actor, import_id: UUID, text: str) -> AnswerKeyResul
     storage.save_drafts(import_id, changed)
     db.session.commit()
     return AnswerKeyResult(drafts=changed, unused_entries=unused_entries)
-
-
-def list_image_ids(drafts: Sequence[QuestionDraft]) -> set[UUID]:
-    """Return the images that the bank questions of `drafts` use."""
-    urls = [draft.image_url for draft in drafts]
-    urls += [item.image_url for draft in drafts if not draft.is_printed for item in draft.options]
-    return {parse_image_id(url) for url in urls if url}
-
-
-def accept_drafts(actor: Actor, import_id: UUID) -> AcceptedDrafts:
-    """Add the selected drafts that are not in the bank yet."""
-    question_import = load_import(actor, import_id, for_update=True)
-    drafts = [
-        item for item in storage.load_drafts(import_id) if item.is_selected and not item.question_id
-    ]
-    subject_ids = {draft.subject_id for draft in drafts}
-    existing_subjects = (
-        select(Subject.id).where(Subject.id.in_(subject_ids)).with_for_update(read=True)
-    )
-    if deleted_ids := subject_ids - set(db.session.scalars(existing_subjects)):
-        raise InvalidInputError(
-            "subject_deleted", f"A draft's subject is gone: id={min(deleted_ids)}"
-        )
-
-    now = get_current_time()
-    for draft in drafts:
-        draft.question_id = uuid4()
-    storage.insert_questions(
-        {
-            **draft_rules.build_content(draft),
-            "id": draft.question_id,
-            "institute_id": actor.institute_id,
-            "created_by": actor.member_id,
-            # Distinct times keep the file's order in the bank.
-            "created_at": now + timedelta(microseconds=index),
-            "source": question_import.source,
-            "printed_text": draft.text if draft.is_printed else None,
-            "fingerprint": draft_rules.get_fingerprint(draft),
-        }
-        for index, draft in enumerate(drafts)
-    )
-    storage.save_drafts(import_id, drafts)
-    question_import.added_count += len(drafts)
-    question_import.image_ids = list(set(question_import.image_ids) - list_image_ids(drafts))
-    db.session.commit()
-    return AcceptedDrafts(added_count=len(drafts))

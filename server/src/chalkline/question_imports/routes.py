@@ -5,7 +5,7 @@ from chalkline.core.limits import MEBIBYTE, get_member_key, limiter
 from chalkline.core.pagination import Page, PageQuery
 from chalkline.core.routing import Router
 from chalkline.core.schemas import IdPath
-from chalkline.question_imports import review, service
+from chalkline.question_imports import acceptance, review, service
 from chalkline.question_imports.parsing.plain_text import split_recognized_text
 from chalkline.question_imports.schemas import (
     AcceptedDrafts,
@@ -74,4 +74,4 @@ def apply_answer_key(path: IdPath, body: AnswerKeyRequest) -> AnswerKeyResult:
 @router.post("/questions/imports/<uuid:id>/accept", roles=STAFF)
 def accept_question_drafts(path: IdPath) -> AcceptedDrafts:
     """Add the selected drafts to the bank. Repeating the request adds nothing twice."""
-    return review.accept_drafts(get_actor(), path.id)
+    return acceptance.accept_drafts(get_actor(), path.id)

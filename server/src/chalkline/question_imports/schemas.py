@@ -67,9 +67,9 @@ class QuestionDraft(QuestionContentResponse):
 
 
 DRAFT_LIST_SCHEMA = TypeAdapter(list[QuestionDraft]).core_schema
-# Drafts in their stored JSON form, which a response carries without validating them again.
+# The JSON text of each QuestionDraft.
 DraftDocuments = Annotated[
-    list[dict[str, Any]],
+    list[str],
     GetPydanticSchema(get_pydantic_json_schema=lambda _, handler: handler(DRAFT_LIST_SCHEMA)),
 ]
 
@@ -91,6 +91,11 @@ class QuestionImportResponse(QuestionImportSummary):
     drafts: DraftDocuments
     missing_numbers: list[int] = Field(description="Gaps in the numbering of the drafts.")
     question_ids: list[UUID] = Field(description="The added questions still in the bank, in order.")
+
+    def model_dump_json(self, **options: Any) -> str:
+        """Embed `drafts` without parsing them. Pydantic has no type for serialized JSON."""
+        other_members = super().model_dump_json(exclude={"drafts"}, **options).removeprefix("{")
+        return '{"drafts":[' + ",".join(self.drafts) + "]," + other_members
 
 
 class ChangedDrafts(ResponseModel):

@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 
 from pydantic_core import from_json
 from sqlalchemy import select
+from sqlalchemy.orm import defer
 
 from chalkline.core.access import Actor, Role
 from chalkline.core.database import db, load_record
@@ -76,7 +77,9 @@ def load_import(actor: Actor, import_id: UUID, *, for_update: bool = False) -> Q
 def list_imports(actor: Actor, query: PageQuery) -> Page[QuestionImportSummary]:
     fail_overdue_imports(actor.member_id)
     return fetch_page(
-        select(QuestionImport).where(QuestionImport.created_by == actor.member_id),
+        select(QuestionImport)
+        .where(QuestionImport.created_by == actor.member_id)
+        .options(defer(QuestionImport.question_ids)),
         query,
         order_by=[QuestionImport.created_at, QuestionImport.id],
         descending=True,
@@ -87,14 +90,16 @@ def list_imports(actor: Actor, query: PageQuery) -> Page[QuestionImportSummary]:
 def list_missing_numbers(drafts: DraftDocuments) -> list[int]:
     return [
         number
-        for previous, current in pairwise([0, *(draft["number"] for draft in drafts)])
+        for previous, current in pairwise([0, *(from_json(draft)["number"] for draft in drafts)])
         if current - previous <= MAX_NUMBERING_GAP
         for number in range(previous + 1, current)
     ]
 
 
-def list_added_question_ids(drafts: DraftDocuments) -> list[UUID]:
-    ids = [UUID(draft["questionId"]) for draft in drafts if draft["questionId"]]
+def list_added_question_ids(question_import: QuestionImport) -> list[UUID]:
+    if not question_import.added_count:
+        return []
+    ids = list(filter(None, question_import.question_ids))
     existing_ids = set(db.session.scalars(select(Question.id).where(Question.id.in_(ids))))
     return [question_id for question_id in ids if question_id in existing_ids]
 
@@ -103,13 +108,13 @@ def describe_import(actor: Actor, import_id: UUID) -> QuestionImportResponse:
     question_import = load_import(actor, import_id)
     if is_import_overdue(question_import):
         fail_overdue_imports(question_import.created_by)
-    documents = storage.load_documents(import_id) if question_import.draft_count else []
-    drafts = [from_json(document) for document in documents]
+    drafts = storage.load_documents(question_import) if question_import.draft_count else []
+    has_printed_numbers = question_import.source is QuestionSource.PDF
     return QuestionImportResponse(
         **dict(QuestionImportSummary.model_validate(question_import)),
         drafts=drafts,
-        missing_numbers=list_missing_numbers(drafts),
-        question_ids=list_added_question_ids(drafts) if question_import.added_count else [],
+        missing_numbers=list_missing_numbers(drafts) if has_printed_numbers else [],
+        question_ids=list_added_question_ids(question_import),
     )
 
 

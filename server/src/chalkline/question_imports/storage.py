@@ -1,12 +1,14 @@
 """Stores uploads and drafts. Rows are written in batches, each as one JSON parameter."""
 
 from collections.abc import Iterable, Iterator, Mapping, Sequence
+from contextlib import contextmanager
 from itertools import islice
 from pathlib import Path
 from typing import Any, TypeVar
 from uuid import UUID
 
-from pydantic_core import to_json
+from psycopg import Connection
+from pydantic_core import from_json, to_json
 from sqlalchemy import Text, cast, delete, select
 
 from chalkline.config import get_settings
@@ -14,7 +16,7 @@ from chalkline.core.database import db
 from chalkline.images.models import Image
 from chalkline.images.service import get_image_path
 from chalkline.question_imports.models import QuestionImport, StoredDraft
-from chalkline.question_imports.schemas import QuestionDraft
+from chalkline.question_imports.schemas import DraftDocuments, QuestionDraft
 
 BATCH_SIZE = 100
 # `documents` is JSON Lines, which PostgreSQL parses once. It would parse a JSON array three times.
@@ -39,48 +41,63 @@ def split_batches(items: Iterable[ItemT]) -> Iterator[list[ItemT]]:
         yield batch
 
 
-def execute_pipelined(statement: str, parameter_sets: Iterable[Mapping[str, Any]]) -> None:
-    """Run `statement` in the session's transaction, once for each of `parameter_sets`.
+@contextmanager
+def open_pipeline() -> Iterator[Connection]:
+    """Yield the session's connection in pipeline mode. The block must not query the session.
 
-    Unlike SQLAlchemy, psycopg consumes them lazily, so PostgreSQL executes one set while Python
-    builds the next.
+    `execute` then returns without waiting, so PostgreSQL writes one batch while Python builds the
+    next. SQLAlchemy has no such mode.
     """
     connection: Any = db.session.connection().connection.driver_connection
-    with connection.cursor() as cursor:
-        cursor.executemany(statement, parameter_sets)
+    with connection.pipeline():
+        yield connection
 
 
 def get_upload_path(import_id: UUID) -> Path:
     return get_settings().media_directory / "question_imports" / import_id.hex
 
 
-def load_documents(import_id: UUID, draft_ids: Sequence[int] | None = None) -> Sequence[str]:
-    """Return the JSON text of each draft."""
-    statement = select(cast(StoredDraft.data, Text)).where(StoredDraft.import_id == import_id)
+def add_question_id(document: str, question_id: UUID | None) -> str:
+    if question_id is None:
+        return document
+    return to_json(from_json(document) | {"questionId": question_id}).decode()
+
+
+def load_documents(
+    question_import: QuestionImport, draft_ids: Sequence[int] | None = None
+) -> DraftDocuments:
+    statement = (
+        select(StoredDraft.id, cast(StoredDraft.data, Text))
+        .where(StoredDraft.import_id == question_import.id)
+        .order_by(StoredDraft.id)
+    )
     if draft_ids is not None:
         statement = statement.where(StoredDraft.id.in_(draft_ids))
-    return db.session.scalars(statement.order_by(StoredDraft.id)).all()
+    question_ids = question_import.question_ids
+    rows = db.session.execute(statement).all()
+    return [add_question_id(document, question_ids[draft_id]) for draft_id, document in rows]
 
 
-def load_drafts(import_id: UUID, draft_ids: Sequence[int] | None = None) -> list[QuestionDraft]:
-    return list(map(QuestionDraft.model_validate_json, load_documents(import_id, draft_ids)))
+def load_drafts(
+    question_import: QuestionImport, draft_ids: Sequence[int] | None = None
+) -> Iterator[QuestionDraft]:
+    """The query runs now, and the drafts are parsed lazily, so a pipeline can consume them."""
+    return map(QuestionDraft.model_validate_json, load_documents(question_import, draft_ids))
 
 
-def save_drafts(import_id: UUID, drafts: Sequence[QuestionDraft]) -> None:
-    parameter_sets = (
-        {
-            "import_id": import_id,
-            "ids": [draft.id for draft in batch],
-            "documents": "\n".join(draft.model_dump_json() for draft in batch),
-        }
-        for batch in split_batches(drafts)
-    )
-    execute_pipelined(UPSERT_DRAFTS, parameter_sets)
+def save_drafts(import_id: UUID, drafts: Iterable[QuestionDraft]) -> None:
+    with open_pipeline() as connection:
+        for batch in split_batches(drafts):
+            parameters = {
+                "import_id": import_id,
+                "ids": [draft.id for draft in batch],
+                "documents": "\n".join(draft.model_dump_json() for draft in batch),
+            }
+            connection.execute(UPSERT_DRAFTS, parameters)
 
 
-def insert_questions(rows: Iterable[Mapping[str, Any]]) -> None:
-    parameter_sets = ({"rows": to_json(batch).decode()} for batch in split_batches(rows))
-    execute_pipelined(INSERT_QUESTIONS, parameter_sets)
+def insert_questions(connection: Connection, rows: Sequence[Mapping[str, Any]]) -> None:
+    connection.execute(INSERT_QUESTIONS, {"rows": to_json(rows).decode()})
 
 
 def delete_import(question_import: QuestionImport) -> None:

@@ -4,12 +4,14 @@ import re
 from collections.abc import Iterable
 from hashlib import blake2b
 
-# Signs and decimal points are significant, so they do not match.
-PUNCTUATION_PATTERN = re.compile(r"[?_\"“”'‘’]|[.,:;](?!\d)")
+# Decimal points and signs are significant, so neither pattern matches them.
+SEPARATOR_PATTERN = re.compile(r"[.,:;](?!\d)")
+PUNCTUATION_PATTERN = re.compile(r"[?_\"“”'‘’]")
 
 
 def normalize_wording(text: str) -> str:
-    return "".join(PUNCTUATION_PATTERN.sub("", text).split()).casefold()
+    words = PUNCTUATION_PATTERN.sub("", SEPARATOR_PATTERN.sub("", text)).split()
+    return "".join(words).casefold()
 
 
 def calculate_fingerprint(text: str, option_texts: Iterable[str]) -> str | None:

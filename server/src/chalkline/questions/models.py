@@ -77,7 +77,11 @@ class QuestionSearchEntry(Base):
             "text",
             postgresql_using="gin",
             postgresql_ops={"text": "gin_trgm_ops"},
+            # The pending list holds the largest import, so autovacuum merges it, not the request.
+            postgresql_with={"gin_pending_list_limit": 16384},
         ),
+        # Autovacuum then runs after every 1,000 inserts, whatever the table's size.
+        {"postgresql_with": {"autovacuum_vacuum_insert_scale_factor": 0}},
     )
 
     question_id: Mapped[UUID] = mapped_column(
