@@ -13,13 +13,14 @@ import pytest
 import requests
 import socketio
 import websocket
-from sqlalchemy import select
+from sqlalchemy import select, text
 
 from benchmarks.harness.deployment import build_environment, find_free_port, list_process_tree
 from chalkline.attempts.models import Attempt
 from chalkline.core.database import db
 from chalkline.core.limits import MAX_SOCKET_MESSAGE_BYTES
 from tests.support.app import app, list_blocked_connections, settings, wait_until
+from tests.support.client import run_concurrently
 
 TIMEOUT_SECONDS = 60
 
@@ -63,15 +64,20 @@ def instances(migrated_database, tmp_path_factory):
         stop_instance(instance)
 
 
-@pytest.fixture
-def student_socket(instances, student):
+def connect_socket(instance, student):
     client = socketio.Client(reconnection=False)
     client.connect(
-        instances[0].url,
+        instance.url,
         auth={"token": student.token},
         transports=["websocket"],
         wait_timeout=TIMEOUT_SECONDS,
     )
+    return client
+
+
+@pytest.fixture
+def student_socket(instances, student):
+    client = connect_socket(instances[0], student)
     yield client
     client.disconnect()
 
@@ -105,6 +111,21 @@ def test_event_from_one_instance_reaches_a_socket_on_the_other(
     student_socket.on("attempt:readmitted", payloads.put)
     send_request(instances[1], teacher, "POST", f"{attempt.path}/readmit", extraMinutes=5)
     assert payloads.get(timeout=TIMEOUT_SECONDS) == {"attemptId": attempt.id}
+
+
+def test_backlog_of_disconnections_does_not_block_a_save(instances, student, attempt):
+    clients = [
+        connect_socket(instances[0], student) for _ in range(2 * settings.database_pool_size)
+    ]
+    answers = [attempt.build_answer(["A"])]
+    with app.app_context():
+        db.session.execute(text("LOCK TABLE presences"))
+        run_concurrently(*(client.disconnect for client in clients))
+        wait_until(list_blocked_connections)
+        response = send_request(
+            instances[0], student, "PUT", f"{attempt.path}/answers", answers=answers
+        )
+    assert response.status_code == 200
 
 
 def test_oversized_socket_message_closes_the_connection(student_socket):

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
+from threading import RLock
 from typing import Any, TypeVar, cast, get_type_hints
 
 from blinker import Signal
@@ -37,6 +38,9 @@ CLIENT_EVENTS: dict[str, ClientEvent] = {}
 socket_disconnected = Signal()
 # Sent with the connection's Actor and the keyword `socket_id`.
 socket_connected = Signal()
+# Disconnections run in turn, so that a burst of them leaves the database pool to answers.
+# It is reentrant because a receiver's emit closes any socket whose ping has timed out.
+disconnection_lock = RLock()
 
 
 def serialize_socket_error(error: Exception) -> dict[str, Any]:
@@ -63,7 +67,8 @@ def authenticate_connection(auth: object = None) -> None:
 
 def announce_disconnection(_reason: object = None) -> None:
     if claims := request.environ.get(CLAIMS_KEY):
-        socket_disconnected.send(claims, socket_id=request.sid)  # type: ignore[attr-defined]
+        with disconnection_lock:
+            socket_disconnected.send(claims, socket_id=request.sid)  # type: ignore[attr-defined]
 
 
 socketio.on_event("connect", authenticate_connection)
