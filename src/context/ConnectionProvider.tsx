@@ -54,6 +54,8 @@ export function ConnectionProvider({ children }: PropsWithChildren) {
     focusManager.setFocused(state === 'active');
     if (state === 'active') {
       answerQueue.synchronizeAttempts();
+    } else {
+      answerQueue.flushDelayedSubmits();
     }
   });
   useSocketEvent('attempt:locked', () => answerQueue.synchronizeAttempts());

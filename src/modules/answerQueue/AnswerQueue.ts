@@ -48,6 +48,10 @@ export class AnswerQueue {
       .forEach(session => session.synchronizeState());
   }
 
+  flushDelayedSubmits(): void {
+    this.listSessions().forEach(session => session.flushDelayedSubmit());
+  }
+
   stopSending(): void {
     this.listSessions().forEach(session => session.stopSending());
   }

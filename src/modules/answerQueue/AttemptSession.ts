@@ -57,6 +57,7 @@ export class AttemptSession {
   /** True when the server may have changed the status or deadline without this phone knowing. */
   private isStale = false;
   private isPaperStored = false;
+  private submitDelayMs: number;
   private lastWrite: Promise<void> = Promise.resolve();
   private deadlineTimer?: ReturnType<typeof setTimeout>;
   private viewStartedAt?: number;
@@ -68,6 +69,7 @@ export class AttemptSession {
   ) {
     this.id = paper.id;
     this.store = new Store<AttemptState>({ progress });
+    this.submitDelayMs = paper.submitDelayMs ?? 0;
   }
 
   get progress(): Progress {
@@ -91,7 +93,7 @@ export class AttemptSession {
 
   /** The delay keeps phones that share a deadline from submitting at once. Answers never wait. */
   private get msUntilSubmit(): number {
-    return this.progress.isSubmitRequested ? 0 : this.remainingMs + (this.paper.submitDelayMs ?? 0);
+    return this.progress.isSubmitRequested ? 0 : this.remainingMs + this.submitDelayMs;
   }
 
   private get isSubmitDue(): boolean {
@@ -136,6 +138,14 @@ export class AttemptSession {
 
   requestSubmit(): void {
     this.commitProgress({ ...this.collectViewTime(), isSubmitRequested: true });
+  }
+
+  /** Sends a delayed automatic submit now, because its timer would not fire in the background. */
+  flushDelayedSubmit(): void {
+    if (this.phase === 'submitting') {
+      this.submitDelayMs = 0;
+      this.commitProgress(this.collectViewTime());
+    }
   }
 
   /** Fetches the server's state and time, and sends whatever is pending. */

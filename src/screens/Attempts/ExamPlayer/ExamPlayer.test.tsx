@@ -92,6 +92,26 @@ test('the result opens without a second request', async () => {
   expect(server.listCalls('get /attempts/{id}/result')).toEqual([]);
 });
 
+test('leaving the app during the submit delay submits at once', async () => {
+  const { attempt, platform } = await renderPlayer({
+    deadline: getTimeAfter(0.1),
+    submitDelayMs: 25_000,
+  });
+  await advanceTime(7000);
+  await act(async () => platform.appState.setState('background'));
+  expect(attempt.status).toBe('graded');
+});
+
+test('leaving the app before the deadline keeps the submit delay', async () => {
+  const { attempt, platform } = await renderPlayer({
+    deadline: getTimeAfter(0.1),
+    submitDelayMs: 25_000,
+  });
+  await act(async () => platform.appState.setState('background'));
+  await advanceTime(7000);
+  expect(attempt.status).toBe('in_progress');
+});
+
 test('offline at zero, the player says that it is waiting to send', async () => {
   const { server } = await renderPlayer({ deadline: getTimeAfter(0.1) });
   act(() => server.isReachable.setState(false));
