@@ -91,6 +91,8 @@ def test_blank_contacts_never_match(manager):
         ("Asha,,12345,", "invalid_phone"),
         ("Asha,asha@,,", "invalid_email"),
         (",asha@example.com,,", "name_required"),
+        ("#REF!,asha@example.com,,", "name_required"),
+        ("Asha,#N/A,#N/A,", "contact_required"),
         ("A" * 201 + ",asha@example.com,,", "name_too_long"),
         ("Asha,asha@example.com,,Batch Z", "unknown_batch"),
     ],

@@ -23,7 +23,7 @@ def test_accept_adds_the_drafts_of_every_batch(institute, monkeypatch):
 def test_deleted_subject_in_a_later_batch_adds_no_question(institute, manager, monkeypatch):
     monkeypatch.setattr(storage, "BATCH_SIZE", 2)
     client = ImportClient(institute, b"Question,Answer\nOne?,1\nTwo?,2\nThree?,3")
-    subjects_path = f"/institutes/{institute.id}/subjects"
+    subjects_path = f"{institute.path}/subjects"
     subject_id = read_json(manager.post(subjects_path, name="Astronomy"))["id"]
     client.update_drafts(2, subjectId=subject_id)
     manager.delete(f"{subjects_path}/{subject_id}")

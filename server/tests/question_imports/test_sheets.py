@@ -149,6 +149,15 @@ def test_tolerance_with_decimal_comma_is_read():
     assert (question.answer.tolerance, question.warnings) == ("0.25", [])
 
 
+@pytest.mark.parametrize(
+    "row", [["#REF!", "x", "2x", "-x", "A"], ["Half of 2x?", "x", "2x", "#NAME?", "A"]]
+)
+def test_formula_error_is_marked(row):
+    data = build_xlsx(Algebra=[["Question", "A", "B", "C", "Answer"], row])
+    [question] = parse_spreadsheet(BytesIO(data)).questions
+    assert question.warnings == [DraftWarning.TEXT_UNCERTAIN]
+
+
 def test_no_break_spaces_become_spaces():
     [question] = parse_text("Question,Answer\nValue\xa0of\xa0g?,10")
     assert question.text == "Value of g?"

@@ -50,6 +50,14 @@ def test_xlsx_numbers_are_read_as_plain_text():
     assert read_rows(data)[1] == ["919000000001", "0.3", "0", "0.0000001"]
 
 
+def test_xlsx_formula_errors_are_read_as_shown():
+    assert read_rows(build_xlsx(List=[["a", "#DIV/0!", "#N/A"]]))[1] == ["a", "#DIV/0!", "#N/A"]
+
+
+def test_row_with_only_formula_errors_is_skipped():
+    assert read_rows(b"a,b\n#N/A,#REF!") == {1: ["a", "b"]}
+
+
 def test_every_worksheet_with_content_is_read():
     data = build_xlsx(First=[["a"]], Empty=[], Last=[["b"]])
     assert [table.name for table in read_tables(BytesIO(data))] == ["First", "Last"]

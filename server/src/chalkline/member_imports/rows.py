@@ -10,7 +10,7 @@ from chalkline.core.contacts import normalize_email, normalize_phone
 from chalkline.core.errors import InvalidInputError
 from chalkline.member_imports.layout import normalize_batch_name
 from chalkline.member_imports.schemas import StudentColumns, StudentImportError, StudentImportRow
-from chalkline.tables.reading import TableRow
+from chalkline.tables.reading import FORMULA_ERROR_PATTERN, TableRow
 
 MAX_VALUE_LENGTH = 200
 # Longer than any valid contact. It bounds the time that validating one cell can take.
@@ -46,7 +46,7 @@ class RowParser:
 
     def parse_row(self, row: TableRow) -> StudentImportRow:
         name = self.read_name(row)
-        if not name:
+        if not name or FORMULA_ERROR_PATTERN.search(name):
             raise InvalidInputError("name_required", "name is required")
         if len(name) > MAX_VALUE_LENGTH:
             raise InvalidInputError("name_too_long", f"name is too long: length={len(name)}")
@@ -100,7 +100,8 @@ class RowParser:
 
 def read_contact(row: TableRow, column_index: int | None) -> str:
     text = TEXT_MARKER_PATTERN.sub("", row.get_cell(column_index)[:MAX_PARSED_CONTACT_LENGTH])
-    return "" if text.casefold() in BLANK_PLACEHOLDERS else text
+    is_blank = text.casefold() in BLANK_PLACEHOLDERS or FORMULA_ERROR_PATTERN.fullmatch(text)
+    return "" if is_blank else text
 
 
 def reject_duplicates(

@@ -38,6 +38,8 @@ DELIMITERS = ",;\t"
 DELIMITER_SAMPLE_LENGTH = 64 * 1024
 # Excel reads this first line as the delimiter, and does not show it as a row.
 DELIMITER_HINT = re.compile(r"\Asep=.\r?\n")
+# The value of a failed formula, such as #N/A, #NAME? or #DIV/0!.
+FORMULA_ERROR_PATTERN = re.compile(r"#(N/A|[A-Z/0]{3,12}[!?])")
 
 
 @dataclass(frozen=True, slots=True)
@@ -82,11 +84,16 @@ def normalize_cell(cell: str) -> str:
     return cell.replace("\x00", "").replace("\xa0", " ").strip()
 
 
+def has_content(cells: list[str]) -> bool:
+    # Formulas that were filled down past the data leave rows with only errors.
+    return bool(FORMULA_ERROR_PATTERN.sub("", "".join(cells)).strip())
+
+
 def build_table(name: str, numbered_rows: Iterable[tuple[int, list[str]]]) -> Table:
     rows = (
         TableRow(number, list(map(normalize_cell, cells)))
         for number, cells in numbered_rows
-        if "".join(cells).strip()
+        if has_content(cells)
     )
     table = Table(name, list(islice(rows, MAX_ROW_COUNT + 1)))
     if len(table.rows) > MAX_ROW_COUNT:

@@ -13,6 +13,7 @@ from enum import IntEnum
 from python_calamine import (
     CalamineError,
     CalamineWorkbook,
+    CellError,
     PasswordError,
     SheetTypeEnum,
     SheetVisibleEnum,
@@ -35,6 +36,8 @@ def format_cell(value: object) -> str:
         return format(Decimal(f"{value:.15g}"), "f")
     if isinstance(value, bool):
         return str(value).upper()
+    if isinstance(value, CellError):
+        return value.value
     return str(value)
 
 
@@ -45,9 +48,10 @@ def read_worksheets(path: str) -> dict[str, list[tuple[int, list[str]]]]:
     for metadata in workbook.sheets_metadata:
         if metadata.typ == SheetTypeEnum.WorkSheet and metadata.visible == SheetVisibleEnum.Visible:
             worksheet = workbook.get_sheet_by_name(metadata.name, load_merged_cells=False)
+            rows = worksheet.to_python(skip_empty_area=False, preserve_errors=True)
             rows_by_name[metadata.name] = [
                 (number, [format_cell(value) for value in values])
-                for number, values in enumerate(worksheet.to_python(skip_empty_area=False), start=1)
+                for number, values in enumerate(rows, start=1)
                 if values.count("") < len(values)
             ]
     return rows_by_name

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeApi } from '../../../../dev/fakeApi';
-import { createQuestionImport } from '../../../../dev/fakeApi/fixtures/questionImports';
+import {
+  createDraft,
+  createQuestionImport,
+} from '../../../../dev/fakeApi/fixtures/questionImports';
 import {
   advanceTime,
   pressButton,
@@ -44,6 +47,12 @@ test('a draft without an answer cannot be selected', async () => {
   await renderReview();
   await pressControl('checkbox', /Q2/);
   expect(screen.getByText('Give its answer first.')).toBeOnTheScreen();
+});
+
+test('uncertain text from a spreadsheet is explained as a formula error', async () => {
+  const draft = createDraft(0, { pageNumber: null, rowNumber: 2, warnings: ['text_uncertain'] });
+  await renderReview({ drafts: [draft] });
+  expect(screen.getByText(/shows a formula error/)).toBeOnTheScreen();
 });
 
 async function answerFlaggedDraft() {

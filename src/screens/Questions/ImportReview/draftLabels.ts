@@ -39,11 +39,19 @@ export const WARNING_TEXTS: Record<Warning, { label: string; advice?: string }> 
   marks_unreadable: { label: 'Check the marks', advice: 'We couldn’t read the marks in the file.' },
 };
 
-export function getDraftAdvice({ warnings, errorCode }: Draft): string {
-  return warnings
-    .map(warning =>
-      warning === 'invalid' ? getFieldErrorMessage(errorCode ?? '') : WARNING_TEXTS[warning].advice,
-    )
+function getWarningAdvice(warning: Warning, { errorCode, rowNumber }: Draft): string | undefined {
+  if (warning === 'invalid') {
+    return getFieldErrorMessage(errorCode ?? '');
+  }
+  if (warning === 'text_uncertain' && rowNumber !== null) {
+    return 'A cell in this row shows a formula error. Edit the question.';
+  }
+  return WARNING_TEXTS[warning].advice;
+}
+
+export function getDraftAdvice(draft: Draft): string {
+  return draft.warnings
+    .map(warning => getWarningAdvice(warning, draft))
     .filter(Boolean)
     .join(' ');
 }

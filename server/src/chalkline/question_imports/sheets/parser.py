@@ -17,7 +17,13 @@ from chalkline.question_imports.parsing.results import (
 from chalkline.question_imports.sheets.columns import ColumnLayout, find_layout
 from chalkline.question_imports.sheets.conventions import list_readings, resolve_column
 from chalkline.question_imports.sheets.options import read_options
-from chalkline.tables.reading import Table, TableRow, create_file_error, read_tables
+from chalkline.tables.reading import (
+    FORMULA_ERROR_PATTERN,
+    Table,
+    TableRow,
+    create_file_error,
+    read_tables,
+)
 
 # "Multiple choice" and "multichoice" usually mean one correct option, so they do not match.
 MULTIPLE_TYPE_PATTERN = re.compile(
@@ -63,6 +69,12 @@ def read_numeric_answer(row: TableRow, layout: ColumnLayout) -> tuple[Answer | N
     return answer, is_ambiguous or bool(tolerance)
 
 
+def has_formula_error(question: ParsedQuestion) -> bool:
+    texts = [question.text, question.explanation, question.topic]
+    texts += [option.text for option in question.options]
+    return any(map(FORMULA_ERROR_PATTERN.fullmatch, texts))
+
+
 def parse_table(table: Table, layout: ColumnLayout) -> list[ParsedQuestion]:
     contents = [read_stem_and_options(row, layout) for row in table.rows]
     readings = [
@@ -92,6 +104,8 @@ def parse_table(table: Table, layout: ColumnLayout) -> list[ParsedQuestion]:
         )
         if is_ambiguous:
             question.warnings.append(DraftWarning.ANSWER_UNCERTAIN)
+        if has_formula_error(question):
+            question.warnings.append(DraftWarning.TEXT_UNCERTAIN)
         # A URL in a file is never fetched.
         if layout.get_cell(row, "image"):
             question.warnings.append(DraftWarning.IMAGE_MISSING)
