@@ -7,6 +7,7 @@ memory limit. It imports nothing from the application, to start quickly.
 
 import json
 import sys
+from collections.abc import Sequence
 from decimal import Decimal
 from enum import IntEnum
 
@@ -48,7 +49,9 @@ def read_worksheets(path: str) -> dict[str, list[tuple[int, list[str]]]]:
     for metadata in workbook.sheets_metadata:
         if metadata.typ == SheetTypeEnum.WorkSheet and metadata.visible == SheetVisibleEnum.Visible:
             worksheet = workbook.get_sheet_by_name(metadata.name, load_merged_cells=False)
-            rows = worksheet.to_python(skip_empty_area=False, preserve_errors=True)
+            rows: Sequence[Sequence[object]] = worksheet.to_python(
+                skip_empty_area=False, preserve_errors=True
+            )
             rows_by_name[metadata.name] = [
                 (number, [format_cell(value) for value in values])
                 for number, values in enumerate(rows, start=1)
