@@ -6,6 +6,7 @@ import { generateId } from '../../utils/ids';
 import { Store } from '../../utils/Store';
 import type { AttemptStorage } from './AttemptStorage';
 import type { AttemptTransport } from './attemptTransport';
+import { calculatePhase, type AttemptPhase } from './phase';
 import {
   addTimeSpent,
   applyAcknowledgement,
@@ -18,9 +19,7 @@ import {
   type Progress,
 } from './progress';
 import {
-  countBackgroundEvents,
   listBackgroundEvents,
-  MAX_BACKGROUND_COUNT,
   recordEventFailure,
   removeEvent,
   type PendingEvent,
@@ -32,8 +31,6 @@ export interface AttemptDependencies {
   storage: AttemptStorage;
   transport: AttemptTransport;
 }
-
-export type AttemptPhase = 'answering' | 'submitting' | 'locked' | 'graded';
 
 export interface AttemptState {
   progress: Progress;
@@ -77,14 +74,7 @@ export class AttemptSession {
   }
 
   get phase(): AttemptPhase {
-    const { status, isSubmitRequested } = this.progress;
-    if (status !== 'in_progress') {
-      return status === 'locked' ? 'locked' : 'graded';
-    }
-    if (countBackgroundEvents(this.progress) >= MAX_BACKGROUND_COUNT) {
-      return 'locked';
-    }
-    return isSubmitRequested || this.remainingMs <= 0 ? 'submitting' : 'answering';
+    return calculatePhase(this.progress, this.remainingMs);
   }
 
   private get remainingMs(): number {
