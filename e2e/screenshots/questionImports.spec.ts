@@ -12,10 +12,10 @@ import {
 
 const PARSING_TIMEOUT = { timeout: 30_000 };
 const SHEET = String.raw`Question;A;B;C;D;Answer;Subject
+Simplify 3x − 2x.;x;5x;6x;#NAME?;A;
 Evaluate \(\int_0^1 x^2\,dx\).;\(\frac{1}{3}\);\(\frac{1}{2}\);\(\sqrt{2}\);1;A;
 What is 6 ÷ 3?;2;3;4;6;2;Maths
-How many seconds are there in an hour?;;;;;;
-Simplify 3x − 2x.;x;5x;6x;#NAME?;A;`;
+How many seconds are there in an hour?;;;;;;`;
 const EQUATIONS = String.raw`If \(A=\begin{pmatrix}1&2\\3&4\end{pmatrix}\) and \(x=\frac{-b\pm\sqrt{b^2-4ac}}{2a}\), find \(\overline{PQ}\cdot\vec{v}\) and v\(_{max}\) when \(\begin{vmatrix}a&0&1\\0&y&2\\1&1&1\end{vmatrix}=0\). A mistake stays as typed: \(\frac{1\).`;
 
 captureScreenStates('import-questions', { role: 'teacher', screen: 'ImportQuestions' });
@@ -70,9 +70,9 @@ test('import-other-sources', async ({ institute, openPhone }) => {
   const file = { name: 'unit-test.csv', mimeType: 'text/csv', buffer: Buffer.from(SHEET) };
   await chooseFile(page, () => pressButton(page, /^Spreadsheet/), file);
   await expectText(page, 'All 4', PARSING_TIMEOUT);
-  await captureScreen(page, 'import-spreadsheet');
-  await scrollDown(page, 2000);
   await captureScreen(page, 'import-formula-error');
+  await scrollDown(page, 340);
+  await captureScreen(page, 'import-spreadsheet');
   await pressButton(page, 'Back');
 
   await chooseFile(page, () => pressButton(page, /^PDF paper/), { ...file, name: 'broken.pdf' });
