@@ -38,7 +38,7 @@ CLIENT_EVENTS: dict[str, ClientEvent] = {}
 socket_disconnected = Signal()
 # Sent with the connection's Actor and the keyword `socket_id`.
 socket_connected = Signal()
-# Disconnections run in turn, so that a burst of them leaves the database pool to answers.
+# Serializes socket_disconnected receivers, so that a burst cannot exhaust the database pool.
 # It is reentrant because a receiver's emit closes any socket whose ping has timed out.
 disconnection_lock = RLock()
 

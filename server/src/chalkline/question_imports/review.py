@@ -1,4 +1,4 @@
-"""Edits drafts. Each edit locks the import, so edits and acceptance run in turn."""
+"""Edits drafts. The import's row lock serializes each edit with the others and accept_drafts."""
 
 from collections import Counter
 from collections.abc import Sequence

@@ -94,8 +94,8 @@ class QuestionImportResponse(QuestionImportSummary):
 
     def model_dump_json(self, **options: Any) -> str:
         """Embed `drafts` without parsing them. Pydantic has no type for serialized JSON."""
-        other_members = super().model_dump_json(exclude={"drafts"}, **options).removeprefix("{")
-        return '{"drafts":[' + ",".join(self.drafts) + "]," + other_members
+        other_fields = super().model_dump_json(exclude={"drafts"}, **options).removeprefix("{")
+        return '{"drafts":[' + ",".join(self.drafts) + "]," + other_fields
 
 
 class ChangedDrafts(ResponseModel):
